@@ -1,0 +1,6 @@
+import { View } from 'react-native';
+import styles from './styles';
+
+export default function Divider() {
+  return <View style={styles.line} />;
+}

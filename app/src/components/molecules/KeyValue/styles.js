@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../theme';
+
+export default StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.md },
+  label: { minWidth: 64 },
+});

@@ -1,0 +1,26 @@
+export default {
+  checkFields: 'Check the fields marked in red.',
+  required: 'This is required',
+  invalid: 'This is not in the right form',
+  number: 'Enter a number',
+  int: 'Enter a whole number',
+  too_small: {
+    string: 'Use at least {{min}} characters',
+    number: 'Enter {{min, number}} or more',
+    array: 'Choose at least {{min}}',
+  },
+  too_big: {
+    string: 'Use at most {{max}} characters',
+    number: 'Enter {{max, number}} or less',
+    array: 'The limit is {{max, number}}',
+  },
+  printable: 'Remove the characters that cannot be printed',
+  month: 'Enter a month such as 2027-04',
+  pin: 'Enter 4 to 6 digits',
+  sixDigitPin: 'Enter 6 digits',
+  codeLength: 'A code has at most 64 characters',
+  registrationNo: 'Enter T and 13 digits',
+  timeZone: 'Enter a time zone such as Asia/Tokyo',
+  inStorePrefix: 'Enter 02, or 20 to 29',
+  layoutTooLong: 'Item and price can have 10 digits together',
+};

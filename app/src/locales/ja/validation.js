@@ -1,0 +1,26 @@
+export default {
+  checkFields: '赤字の項目をご確認ください。',
+  required: '入力してください',
+  invalid: '形式が正しくありません',
+  number: '数字で入力してください',
+  int: '整数で入力してください',
+  too_small: {
+    string: '{{min}}文字以上で入力してください',
+    number: '{{min, number}}以上で入力してください',
+    array: '{{min}}件以上選択してください',
+  },
+  too_big: {
+    string: '{{max}}文字以内で入力してください',
+    number: '{{max, number}}以下で入力してください',
+    array: '{{max, number}}件までです',
+  },
+  printable: '使用できない文字が含まれています',
+  month: '2027-04 の形式で入力してください',
+  pin: '4〜6桁の数字で入力してください',
+  sixDigitPin: '6桁の数字で入力してください',
+  codeLength: 'コードは64文字以内で入力してください',
+  registrationNo: 'Tに続けて13桁の数字を入力してください',
+  timeZone: 'Asia/Tokyo の形式で入力してください',
+  inStorePrefix: '02 または 20〜29 を入力してください',
+  layoutTooLong: '商品と価格の桁数は合計10桁までです',
+};

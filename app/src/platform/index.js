@@ -1,0 +1,5 @@
+export { haptics } from './haptics';
+export { pickFile } from './pickFile';
+export { saveFile } from './saveFile';
+export { toast } from './toast';
+export { uuid } from './uuid';

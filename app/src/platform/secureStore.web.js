@@ -1,0 +1,2 @@
+// A browser has no keychain.
+export { store as secureStore } from './store';
