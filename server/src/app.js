@@ -13,7 +13,7 @@ const SOCKET_MESSAGE_BYTES = 16 * 1024;
 
 /** The API and the web app over open services, not yet listening. Closing it closes them. */
 export async function buildApp(services, fastifyOptions = {}) {
-  const app = Fastify({ bodyLimit: LIMITS.requestBytes, disableRequestLogging: true, ...fastifyOptions });
+  const app = Fastify({ bodyLimit: LIMITS.requestBytes, ...fastifyOptions });
   app.decorate('routeList', []);
   app.addHook('onClose', () => services.close());
   app.setValidatorCompiler(zodValidator);

@@ -20,6 +20,8 @@ const STATE_MERGES = {
   lastSettledDate: 'greatest',
 };
 
+const mayHaveBeenRefused = ({ record }) => record.approvedBy || record.kind === 'return';
+
 const recordRow = ({ record, enrolment, atMs, flags, derived, original }) => ({
   id: record.id,
   storeId: enrolment.storeId,
@@ -60,8 +62,8 @@ async function storeArrivals(trx, { directory, now }, arrivals) {
     trx,
     outcomes.flatMap((outcome) => alertsOf(outcome, nowMs)),
   );
-  for (const { input, enrolment, record } of accepted.filter((outcome) => outcome.record.approvedBy)) {
-    await clearAlert(trx, { storeId: enrolment.storeId, id: refusalAlertId(input) }, nowMs, record.approvedBy);
+  for (const { input, enrolment, record } of accepted.filter(mayHaveBeenRefused)) {
+    await clearAlert(trx, { storeId: enrolment.storeId, id: refusalAlertId(input) }, nowMs, record.approvedBy ?? null);
   }
   return {
     outcomes,

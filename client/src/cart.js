@@ -1,0 +1,79 @@
+import { addItem, assertWithinLimits, EMPTY_CART, needsApproval, saleFromCart } from '@pos/domain/cart';
+import { conflict, forbidden } from '@pos/domain/refusal';
+import { departmentItem, productItem } from '@pos/domain/sellingTerms';
+
+/** The sale being rung up. Its `store` holds a cart from domain/cart.js, and it survives a crash. */
+export async function openCart(client) {
+  const { vault, masters, session, records } = client;
+  const store = await vault.cell('cart', EMPTY_CART);
+  const taxMode = () => masters.getState().store.taxMode;
+  let isSaveWaiting = false;
+  let isLeaving = false;
+
+  function requireFree() {
+    if (isLeaving) throw conflict('cart_busy', 'This sale is already being completed.');
+  }
+
+  // The screen never waits for the disk. If this save fails the next change repeats it, and paying reports it.
+  function saveSoon() {
+    if (isSaveWaiting) return;
+    isSaveWaiting = true;
+    const saved = vault.commit(() => {
+      isSaveWaiting = false;
+      return [[store.key, store.getState()]];
+    });
+    Promise.allSettled([saved]);
+  }
+
+  /** Applies a change from domain/cart.js, such as `(cart) => setQuantity(cart, key, 2)`. */
+  function change(apply) {
+    requireFree();
+    const next = apply(store.getState());
+    assertWithinLimits(next, taxMode());
+    store.setState(next, true);
+    saveSoon();
+  }
+
+  /** Freezes the cart while `move(cart, emptied)` stores it elsewhere. `emptied` must be part of that same write. */
+  async function handOver(move) {
+    requireFree();
+    if (store.getState().lines.length === 0) throw conflict('cart_empty', 'There is nothing in the cart.');
+    isLeaving = true;
+    try {
+      return await move(store.getState(), [store, EMPTY_CART]);
+    } finally {
+      isLeaving = false;
+    }
+  }
+
+  const lacksApproval = () => needsApproval(store.getState()) && !session.can('discount.high');
+
+  return {
+    store,
+    change,
+    handOver,
+    lacksApproval,
+
+    /** `unitPrice` overrides the product's, for a label that carries its own. */
+    addProduct(product, { qty, unitPrice } = {}) {
+      const item = productItem(product, masters.getState(), records.today());
+      change((cart) => addItem(cart, { ...item, unitPrice: unitPrice ?? item.unitPrice }, qty));
+    },
+
+    addDepartment: (department, unitPrice, qty) =>
+      change((cart) => addItem(cart, departmentItem(department, unitPrice, masters.getState(), records.today()), qty)),
+
+    /**
+     * Makes the cart a sale and gives its journal entry. Only then may the drawer open. If it throws, nothing was
+     * stored and the cart is as it was. `fields` can fix the `id` and `employeeId`, as a card attempt does.
+     */
+    complete: (tenders, { fields, also = [] } = {}) =>
+      handOver((cart, emptied) => {
+        if (!fields?.employeeId) {
+          session.require('register.sell');
+          if (lacksApproval()) throw forbidden('This discount needs a manager’s approval.');
+        }
+        return records.record({ ...saleFromCart(cart, taxMode(), tenders), ...fields }, { also: [emptied, ...also] });
+      }),
+  };
+}
