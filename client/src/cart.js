@@ -34,23 +34,30 @@ export async function openCart(client) {
     saveSoon();
   }
 
-  /** Freezes the cart while `move(cart, emptied)` stores it elsewhere. `emptied` must be part of that same write. */
-  async function handOver(move) {
+  /** Keeps the cart as it is until `work(cart)` ends. */
+  async function freeze(work) {
     requireFree();
-    if (store.getState().lines.length === 0) throw conflict('cart_empty', 'There is nothing in the cart.');
     isLeaving = true;
     try {
-      return await move(store.getState(), [store, EMPTY_CART]);
+      return await work(store.getState());
     } finally {
       isLeaving = false;
     }
   }
+
+  /** Freezes the cart while `move(cart, emptied)` stores it elsewhere. `emptied` must be part of that same write. */
+  const handOver = (move) =>
+    freeze((cart) => {
+      if (cart.lines.length === 0) throw conflict('cart_empty', 'There is nothing in the cart.');
+      return move(cart, [store, EMPTY_CART]);
+    });
 
   const lacksApproval = () => needsApproval(store.getState()) && !session.can('discount.high');
 
   return {
     store,
     change,
+    freeze,
     handOver,
     lacksApproval,
 
