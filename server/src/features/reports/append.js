@@ -1,12 +1,14 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import { insertRows } from '../../database/bulk.js';
+import { packFact } from './facts.js';
 
 /** Notes what sales and returns add to the totals, in their own transaction and under their own store's key. */
 export function appendTotals(trx, locks, facts) {
-  const byStore = Object.entries(groupBy(facts, (fact) => fact.storeId));
-  return insertRows(
-    trx,
-    'totalDeltas',
-    byStore.map(([storeId, own]) => ({ storeId, seq: locks.get(storeId).seq, facts: JSON.stringify(own) })),
-  );
+  const rows = Object.entries(groupBy(facts, (fact) => fact.storeId)).map(([storeId, own]) => ({
+    storeId,
+    seq: locks.get(storeId).seq,
+    lineCount: sumBy(own, (fact) => fact.lines.length),
+    facts: JSON.stringify(own.map(packFact)),
+  }));
+  return insertRows(trx, 'totalDeltas', rows);
 }

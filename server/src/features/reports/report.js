@@ -1,0 +1,62 @@
+// Runs through `services.read`. It returns text, which is cheap to pass from a worker and ready to send.
+import { figuresOf, regroup } from '@pos/domain/reportFigures';
+import { lastYearOf } from '@pos/domain/reportPeriods';
+import { budgetFor, comparedPeriod, dimensionOf, grandSums, reportRows, totalWithin } from '@pos/domain/reports';
+import { forKeys } from '../../database/bulk.js';
+import { readBudgets } from './budgets.js';
+import { DEPARTMENT_KEY } from './facts.js';
+import { readTotals } from './totals.js';
+
+async function survivingIds(db) {
+  const merged = db.selectFrom('products').select(['id', 'mergedInto']).where('mergedInto', 'is not', null);
+  return new Map((await merged.execute()).map(({ id, mergedInto }) => [id, mergedInto]));
+}
+
+async function nameProducts(db, rows, names) {
+  const products = await forKeys(
+    rows.map((row) => row.key),
+    (ids) => db.selectFrom('products').select(['id', 'name', 'codes']).where('id', 'in', ids),
+  );
+  const byId = new Map(products.map((product) => [product.id, product]));
+  for (const row of rows) {
+    const product = byId.get(row.key);
+    row.name = product?.name ?? null;
+    row.code = product ? (JSON.parse(product.codes)[0] ?? null) : null;
+    if (!product && row.key.startsWith(DEPARTMENT_KEY)) {
+      Object.assign(row, names.get(row.key.slice(DEPARTMENT_KEY.length)), { isDepartmentKey: true });
+    }
+  }
+}
+
+async function readSums(db, { from, to, groupBy, compare, stores }) {
+  const period = { from, to };
+  const dimension = dimensionOf(groupBy);
+  const readingsOver = (dayPeriod, ownPeriod) => [
+    { dimension: 'day', period: dayPeriod },
+    ...(dimension === 'day' ? [] : [{ dimension, period: ownPeriod }]),
+  ];
+  const thisYear = readingsOver(period, period);
+  const yearBefore = compare ? readingsOver(comparedPeriod(period), lastYearOf(period)) : [];
+  const found = await readTotals(db, stores, [...thisYear, ...yearBefore]);
+  const [days, current = days] = found.slice(0, thisYear.length);
+  const [lastYearDays, lastYear = lastYearDays] = found.slice(thisYear.length);
+  const survivors = groupBy === 'product' ? await survivingIds(db) : new Map();
+  const merge = (sums) => (sums && survivors.size > 0 ? regroup(sums, (id) => survivors.get(id) ?? id) : sums);
+  const budgets = compare ? await readBudgets(db, stores.storeIds, period) : [];
+  return { days, lastYearDays, current: merge(current), lastYear: merge(lastYear), budgets };
+}
+
+/** `names` maps the id of each store and department to its `{name, code?}`. */
+async function buildReport(db, query) {
+  const { groupBy, compare, withCosts, names } = query;
+  const found = await readSums(db, query);
+  const rows = reportRows(query, found);
+  if (groupBy === 'product') await nameProducts(db, rows, names);
+  if (groupBy === 'store' || groupBy === 'department') for (const row of rows) Object.assign(row, names.get(row.key));
+  const totals = figuresOf(grandSums(found.days), withCosts);
+  if (!compare) return { rows, totals };
+  const lastYear = totalWithin(found.lastYearDays, lastYearOf(query));
+  return { rows, totals: { ...totals, lastYear, budget: budgetFor(found.budgets, query) } };
+}
+
+export const reportJson = async (db, query) => JSON.stringify(await buildReport(db, query));
