@@ -1,4 +1,5 @@
 // The small reference data that head office maintains. Masters are retired, never deleted.
+import { identity, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { isTimeZone } from './days.js';
 import * as field from './fields.js';
@@ -6,6 +7,11 @@ import { PERMISSIONS } from './permissions.js';
 
 const retired = z.boolean().default(false);
 const optionalText = field.text().default('');
+const distinct = (list, keyOf = identity) =>
+  list.refine((items) => uniqBy(items, keyOf).length === items.length, 'repeated');
+
+const LARGEST_BUDGET_YEN = 999_999_999_999;
+export const ATTRIBUTE_KINDS = ['color', 'size', 'brand'];
 
 export const storeSchema = z.object({
   code: field.text(20).min(1),
@@ -23,6 +29,8 @@ export const storeSchema = z.object({
   timeZone: z.string().max(64).refine(isTimeZone, 'timeZone').default('Asia/Tokyo'),
   dateChangeHour: z.int().min(0).max(23).default(0),
 });
+
+export const storeOpeningSchema = storeSchema.extend({ registerName: field.name });
 
 export const deviceSchema = z.object({
   storeId: field.id,
@@ -46,21 +54,20 @@ export const employeeSchema = z.object({
   active: z.boolean().default(true),
 });
 
+const rateChangeSchema = z.object({ startsOn: field.date, ratePct: field.ratePct });
+
 export const taxRateSchema = z.object({
   name: field.name,
   ratePct: field.ratePct,
   reduced: z.boolean(),
   rounding: field.rounding,
-  changes: z
-    .array(z.object({ startsOn: field.date, ratePct: field.ratePct }))
-    .max(50)
-    .default([]),
+  changes: distinct(z.array(rateChangeSchema).max(50), (change) => change.startsOn).default([]),
   retired,
 });
 
 export const departmentSchema = z.object({ name: field.name, taxRateId: field.id, retired });
 
-export const attributeSchema = z.object({ kind: z.enum(['color', 'size', 'brand']), value: field.name, retired });
+export const attributeSchema = z.object({ kind: z.enum(ATTRIBUTE_KINDS), value: field.name, retired });
 
 export const purchaseCategorySchema = z.object({ name: field.name, retired });
 
@@ -75,13 +82,21 @@ export const barcodeLayoutSchema = z
 
 export const settingsSchema = z.object({
   name: field.name,
-  segments: z.array(field.name).max(20).default(['子ども', '10〜20代', '30〜40代', '50〜60代', '70代以上']),
-  denominations: z
-    .array(z.int().min(1).max(100_000))
-    .min(1)
-    .max(20)
-    .default([1, 5, 10, 50, 100, 500, 1000, 5000, 10_000]),
-  barcodeLayouts: z.array(barcodeLayoutSchema).max(11).default([]),
+  segments: distinct(z.array(field.name).max(20)).default(['子ども', '10〜20代', '30〜40代', '50〜60代', '70代以上']),
+  denominations: distinct(z.array(z.int().min(1).max(100_000)).min(1).max(20)).default([
+    1, 5, 10, 50, 100, 500, 1000, 5000, 10_000,
+  ]),
+  barcodeLayouts: distinct(z.array(barcodeLayoutSchema).max(11), (layout) => layout.prefix).default([]),
+});
+
+/** A null amount means that the month has no budget. */
+const monthBudget = z.object({ month: field.month, amount: z.int().min(0).max(LARGEST_BUDGET_YEN).nullable() });
+
+export const budgetSchema = monthBudget.extend({ storeId: field.id });
+
+export const budgetPlanSchema = z.object({
+  storeId: field.id,
+  months: distinct(z.array(monthBudget).max(120), (budget) => budget.month),
 });
 
 export const BUILT_IN_TAX_RATES = [

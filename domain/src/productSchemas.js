@@ -20,6 +20,19 @@ export const productEditSchema = productSchema
   .partial()
   .extend({ status: z.enum(['active', 'retired']).optional(), version: z.int().optional() });
 
+/** Whose price: these stores', an area's, or with neither the chain's. */
+const priceTarget = z.object({
+  storeIds: z.array(field.id).min(1).max(1000).optional(),
+  area: field.name.optional(),
+});
+
+/** With no date the price applies at once. A null price returns the stores to the chain's. */
+export const priceChangeSchema = priceTarget
+  .extend({ price: field.yen.nullable(), startsOn: field.date.nullish() })
+  .refine(({ price, storeIds, area }) => price !== null || storeIds || area, { path: ['price'], error: 'required' });
+
+export const priceCancellationSchema = priceTarget.extend({ startsOn: field.date });
+
 export const emergencyProductSchema = z.object({
   code: field.productCode,
   name: field.name,
@@ -30,5 +43,6 @@ export const emergencyProductSchema = z.object({
 export const emergencyRequestSchema = emergencyProductSchema.extend({
   id: field.id,
   status: z.literal('provisional'),
+  labelled: z.boolean().optional(),
   ...field.queuedBy,
 });

@@ -1,11 +1,13 @@
 import * as schemas from '@pos/domain/masterSchemas';
-import { permissionsOf } from '@pos/domain/permissions';
+import { isAssigned, permissionsOf } from '@pos/domain/permissions';
 import { hashPin, ROAMING_PIN_LENGTH } from '@pos/domain/pins';
-import { conflict, malformed } from '@pos/domain/refusal';
+import { conflict, forbidden, malformed } from '@pos/domain/refusal';
 import { omit } from 'es-toolkit';
-import { requireMaster, requireUnique } from './references.js';
+import { withDeviceStates } from './deviceStates.js';
+import { requireChoosable, requireMaster, requireUnique } from './references.js';
 import { checkEmployee, checkRole } from './staffRules.js';
 
+export const isRetired = ({ retired, active, open }) => retired || active === false || open === false;
 const inUse = (masters) => masters.filter((master) => !master.retired);
 
 export const storedPin = (pin, salt) => ({ pinHash: hashPin(pin, salt), hasShortPin: pin.length < ROAMING_PIN_LENGTH });
@@ -23,19 +25,33 @@ function checkTaxRate({ next, directory }) {
   }
 }
 
-function checkDepartment({ next, directory }) {
-  requireMaster(directory, 'tax-rates', next.taxRateId, 'taxRateId');
-  if (!next.retired) requireUnique(inUse(directory.all('departments')), next, 'name');
+function checkName({ next, directory, kind }) {
+  if (!next.retired) requireUnique(inUse(directory.all(kind)), next, 'name');
 }
 
-function checkStore({ next, previous, directory, actor }) {
-  if (previous) actor.scope(next.id);
+function checkDepartment(change) {
+  const { next, directory } = change;
+  (next.retired ? requireMaster : requireChoosable)(directory, 'tax-rates', next.taxRateId, 'taxRateId');
+  checkName(change);
+}
+
+function checkAttribute({ next, directory }) {
+  const alike = inUse(directory.all('attributes')).filter((attribute) => attribute.kind === next.kind);
+  if (!next.retired) requireUnique(alike, next, 'value');
+}
+
+function checkSettings({ next, previous, actor }) {
+  if (String(previous.denominations) !== String(next.denominations)) actor.require('devices.edit');
+}
+
+function checkStore({ next, directory, actor }) {
+  if (!actor.reaches(next.id)) throw forbidden('This needs someone who works in that store, or in every store.');
   requireUnique(directory.all('stores'), next, 'code');
 }
 
 /**
  * Each kind under `/masters`: its `schema`, who may `read` it (by default any employee) and `edit` it, what to
- * `check` against the other masters, and how it is stored, shown and limited to the reader's stores.
+ * `check` against the other masters, how it is stored and shown, and whether it `isIn` a store.
  */
 export const MASTER_KINDS = {
   stores: { schema: schemas.storeSchema, edit: 'masters.edit', check: checkStore },
@@ -44,7 +60,8 @@ export const MASTER_KINDS = {
     read: ['devices.edit', 'masters.edit'],
     edit: 'devices.edit',
     check: checkDevice,
-    isVisible: (device, actor) => actor.reaches(device.storeId),
+    isIn: (device, storeId) => device.storeId === storeId,
+    describe: withDeviceStates,
   },
   roles: {
     schema: schemas.roleSchema,
@@ -64,13 +81,18 @@ export const MASTER_KINDS = {
       ...(pin && storedPin(pin, directory.organisation.pinSalt)),
     }),
     present: (employee) => omit(employee, ['pinHash', 'hasShortPin']),
-    isVisible: (employee, actor) => actor.storeIds() === null || employee.storeIds.some((id) => actor.reaches(id)),
+    isIn: isAssigned,
   },
   'tax-rates': { schema: schemas.taxRateSchema, edit: 'masters.edit', check: checkTaxRate },
   departments: { schema: schemas.departmentSchema, edit: 'masters.edit', check: checkDepartment },
-  attributes: { schema: schemas.attributeSchema, edit: 'masters.edit' },
-  'purchase-categories': { schema: schemas.purchaseCategorySchema, edit: 'masters.edit' },
-  settings: { schema: schemas.settingsSchema, edit: ['masters.edit', 'devices.edit'], isSingleton: true },
+  attributes: { schema: schemas.attributeSchema, edit: 'masters.edit', check: checkAttribute },
+  'purchase-categories': { schema: schemas.purchaseCategorySchema, edit: 'masters.edit', check: checkName },
+  settings: {
+    schema: schemas.settingsSchema,
+    edit: ['masters.edit', 'devices.edit'],
+    check: checkSettings,
+    isSingleton: true,
+  },
 };
 
 export const presentMaster = (kind, master) => MASTER_KINDS[kind].present?.(master) ?? master;

@@ -1,7 +1,9 @@
 import { notFound, parseOrRefuse } from '@pos/domain/refusal';
+import { union } from 'es-toolkit';
 import { revokeTokens } from '../../access/tokens.js';
 import { newId } from '../../ids.js';
 import { changesBetween, writeAudit } from '../audit/trail.js';
+import { requireUnissuedPrefixes } from '../products/barcodes.js';
 import { changeMasters } from './change.js';
 import { MASTER_KINDS, presentMaster } from './kinds.js';
 
@@ -14,21 +16,34 @@ export function prepareMaster(directory, actor, kind, id, input) {
     ? parseOrRefuse(editSchema, { ...presentMaster(kind, previous), ...input })
     : parseOrRefuse(schema, input);
   const next = { ...previous, id: id ?? newId(), ...toStored(fields, directory) };
-  if (kind === 'settings' && String(previous.denominations) !== String(next.denominations))
-    actor.require('devices.edit');
-  check?.({ next, previous, directory, actor });
+  check?.({ kind, next, previous, directory, actor });
   return { previous, next };
+}
+
+/** The one store that a change concerns, if there is just one. */
+function storeConcerned(kind, { previous, next }) {
+  if (kind === 'stores') return next.id;
+  if (kind !== 'employees') return next.storeId;
+  const storeIds = union(previous?.storeIds ?? [], next.storeIds);
+  return storeIds.length === 1 ? storeIds[0] : null;
 }
 
 export function masterAuditEntry(kind, { previous, next }) {
   const changes = changesBetween(previous && presentMaster(kind, previous), presentMaster(kind, next));
   if (previous?.pinHash !== next.pinHash) changes.pin = [null, null];
-  return { subject: kind, subjectId: next.id, label: next.name ?? next.value, storeId: next.storeId, changes };
+  return {
+    subject: kind,
+    subjectId: next.id,
+    label: next.name ?? next.value,
+    storeId: storeConcerned(kind, { previous, next }),
+    changes,
+  };
 }
 
 function store(services, actor, kind, id, input) {
   return changeMasters(services, async ({ trx, put }) => {
     const change = prepareMaster(services.directory, actor, kind, id, input);
+    if (kind === 'settings') await requireUnissuedPrefixes(trx, change.next.barcodeLayouts);
     const hasNewPin = change.previous && change.previous.pinHash !== change.next.pinHash;
     if (hasNewPin && id !== actor.employeeId) await revokeTokens(trx, 'employeeId', id);
     await writeAudit(trx, services, actor, [masterAuditEntry(kind, change)]);
@@ -39,7 +54,7 @@ function store(services, actor, kind, id, input) {
 /** Creates a master, or edits the one with `id`. */
 export async function saveMaster(services, actor, kind, id, input) {
   const attempt = () => store(services, actor, kind, id, input);
-  if (kind !== 'employees') return attempt();
+  if (kind !== 'employees' && kind !== 'roles') return attempt();
   // "That PIN is taken" gives a PIN away, so clashes are slowed like guesses and leave a trail.
   try {
     return await services.guard(`pin-clash:${actor.employeeId}`, 'pin_taken', attempt, { successForgives: false });
@@ -47,7 +62,7 @@ export async function saveMaster(services, actor, kind, id, input) {
     if (error.code !== 'pin_taken') throw error;
     const label = services.directory.get('employees', actor.employeeId).name;
     await writeAudit(services.db, services, actor, [
-      { subject: 'pin-clash', subjectId: id ?? 'new', label, changes: { pin: [null, null] } },
+      { subject: 'pin-clash', subjectId: id ?? 'new', label, storeId: actor.storeId, changes: { pin: [null, null] } },
     ]);
     throw error;
   }

@@ -23,10 +23,12 @@ export async function requireProduct(db, id) {
 
 export const survivorId = async (db, id) => (await findProduct(db, id))?.id ?? id;
 
-/** A map from each known id to its survivor's `{id, cost}`. Call it after locking the stores, which a merge also locks. */
+/** A map from each known id to its survivor's `{id, cost, status}`. Call it after locking the stores, which a merge also locks. */
 export async function resolveProducts(db, ids) {
   const rows = await forKeys(ids, (some) =>
-    survivors(db).select(['named.id as namedId', 'survivor.id', 'survivor.cost']).where('named.id', 'in', some),
+    survivors(db)
+      .select(['named.id as namedId', 'survivor.id', 'survivor.cost', 'survivor.status'])
+      .where('named.id', 'in', some),
   );
   return new Map(rows.map((row) => [row.namedId, row]));
 }

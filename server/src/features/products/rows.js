@@ -1,5 +1,5 @@
 import { toInstant, wallClock } from '@pos/domain/days';
-import { chainPriceOn } from '@pos/domain/schedules';
+import { settlePrices } from '@pos/domain/schedules';
 import { searchText } from '@pos/domain/searchText';
 
 export const fromRow = ({ search, seq, codes, priceChanges, attrIds, ...columns }) => ({
@@ -35,18 +35,15 @@ export const blankProduct = (id, { employeeId = null, storeId = null }, createdA
   version: 1,
 });
 
-/** The calendar date where the actor is, which decides the price in force. */
-export const todayFor = ({ directory, now }, actor) =>
-  wallClock(now(), directory.get('stores', actor.storeId).timeZone).date;
+/** The calendar date in a store, such as the actor's, which decides the price in force. */
+export const todayFor = ({ directory, now }, { storeId }) =>
+  wallClock(now(), directory.get('stores', storeId).timeZone).date;
 
 /** A product as the API shows it: today's chain price, and its cost only to those who may see it. */
 export function presentProduct(services, actor, { cost, ...product }) {
-  const today = todayFor(services, actor);
   return {
-    ...product,
+    ...settlePrices(product, todayFor(services, actor)),
     code: product.codes[0] ?? null,
-    price: chainPriceOn(product, today),
-    priceChanges: product.priceChanges.filter((change) => change.startsOn > today),
     createdAt: toInstant(product.createdAt),
     ...(actor.tokenKind === 'staff' && actor.can('cost.view') && { cost }),
   };

@@ -1,10 +1,11 @@
 import { conflict } from '@pos/domain/refusal';
-import { omit } from 'es-toolkit';
+import { pendingChanges, settlePrices } from '@pos/domain/schedules';
+import { difference, omit } from 'es-toolkit';
 import { insertRows } from '../../database/bulk.js';
 import { lockCounter } from '../../database/counters.js';
 import { newId } from '../../ids.js';
 import { changesBetween, writeAudit } from '../audit/trail.js';
-import { requireMaster } from '../masters/references.js';
+import { requireChoosable } from '../masters/references.js';
 import { requireProduct } from './find.js';
 import { blankProduct, fromRow, toRow, todayFor } from './rows.js';
 
@@ -61,11 +62,19 @@ async function codeHolder(trx, { id, codes }) {
   return row && fromRow(row);
 }
 
-function checkReferences(directory, { deptId, taxRateId, purchaseCategoryId, attrIds }) {
-  requireMaster(directory, 'departments', deptId, 'deptId');
-  if (taxRateId) requireMaster(directory, 'tax-rates', taxRateId, 'taxRateId');
-  if (purchaseCategoryId) requireMaster(directory, 'purchase-categories', purchaseCategoryId, 'purchaseCategoryId');
-  for (const attrId of attrIds) requireMaster(directory, 'attributes', attrId, 'attrIds');
+const REFERENCES = {
+  deptId: 'departments',
+  taxRateId: 'tax-rates',
+  purchaseCategoryId: 'purchase-categories',
+  attrIds: 'attributes',
+};
+
+/** A product keeps the retired masters that it has, but cannot be given one. */
+function checkReferences(directory, previous, next) {
+  for (const [field, kind] of Object.entries(REFERENCES)) {
+    const added = difference([next[field] ?? []].flat(), [previous?.[field]].flat());
+    for (const id of added) requireChoosable(directory, kind, id, field);
+  }
 }
 
 /** Lays a form's fields over a product. A price given here replaces any scheduled change that has already begun. */
@@ -74,7 +83,7 @@ export function withFields(
   { code = product.codes[0], extraCodes = product.codes.slice(1), ...fields },
   today,
 ) {
-  const pending = product.priceChanges.filter((change) => change.startsOn > today);
+  const pending = pendingChanges(product.priceChanges, today);
   const codes = [...new Set([code, ...extraCodes])].filter(Boolean);
   return { ...product, ...fields, codes, priceChanges: fields.price === undefined ? product.priceChanges : pending };
 }
@@ -88,11 +97,14 @@ export function saveProduct(services, actor, id, { version, ...input }) {
     const base = previous
       ? { ...previous, version: previous.version + 1 }
       : blankProduct(newId(), actor, services.now());
-    const next = withFields(base, input, todayFor(services, actor));
-    checkReferences(services.directory, next);
+    const today = todayFor(services, actor);
+    const next = withFields(base, input, today);
+    checkReferences(services.directory, previous, next);
     const holder = await codeHolder(trx, next);
     if (holder) throw codeExists(holder.codes.includes(next.codes[0]) ? 'code' : 'extraCodes');
-    await writeAudit(trx, services, actor, [productAuditEntry(previous, next)]);
+    await writeAudit(trx, services, actor, [
+      productAuditEntry(previous && settlePrices(previous, today), settlePrices(next, today)),
+    ]);
     return putProduct(trx, seq, next);
   });
 }
