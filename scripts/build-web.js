@@ -5,6 +5,8 @@ import { existsSync } from 'node:fs';
 import { copyFile, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 
 const ROOT = path.join(import.meta.dirname, '..');
 const APP = path.join(ROOT, 'app');
@@ -59,6 +61,12 @@ function writeServiceWorker(directory) {
   });
 }
 
+/** The server sends these in place of the originals. */
+async function precompress(directory) {
+  const large = (await filesUnder(directory)).filter((file) => /\.(js|ttf|wasm)$/.test(file));
+  await Promise.all(large.map(async (file) => writeFile(`${file}.gz`, await promisify(gzip)(await readFile(file)))));
+}
+
 /** Builds the web app into app/dist, unless that was built from the same sources. Returns the folder. */
 export async function buildWebIfStale() {
   const inputsHash = await hashInputs();
@@ -71,6 +79,7 @@ export async function buildWebIfStale() {
     await exportBundle(staging);
     await copyFile(path.join(APP, 'assets/icon.png'), path.join(staging, 'icon.png'));
     await writeServiceWorker(staging);
+    await precompress(staging);
     await writeFile(path.join(staging, STAMP), inputsHash);
     await rm(DIST, { recursive: true, force: true });
     await rename(staging, DIST);

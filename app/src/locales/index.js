@@ -1,4 +1,4 @@
-import { merge } from 'es-toolkit';
+import { cloneDeep, merge } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -12,13 +12,12 @@ export const LANGUAGES = { ja: '日本語', en: 'English' };
 /** Gathers each namespace's own `errors` and `validation` under the shared ones. */
 function translation(namespaces) {
   const shared = (name) =>
-    [...Object.values(namespaces).map((texts) => texts[name] ?? {}), namespaces[name]].reduce(merge, {});
+    Object.values(namespaces).reduce((all, texts) => merge(all, texts[name] ?? {}), cloneDeep(namespaces[name]));
   return { ...namespaces, errors: shared('errors'), validation: shared('validation') };
 }
 
 export const deviceLanguage = () => (getLocales()[0]?.languageCode === 'ja' ? 'ja' : 'en');
 
-/* eslint-disable import/no-named-as-default-member -- the instance's methods, not the module's */
 i18next.use(initReactI18next).init({
   lng: deviceLanguage(),
   resources: { ja: { translation: translation(ja) }, en: { translation: translation(en) } },

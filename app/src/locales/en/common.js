@@ -71,7 +71,6 @@ export default {
   openSettings: 'Open settings',
   scanNotHere: 'This screen does not take scans.',
   chooseProduct: 'Choose a product',
-  productPrompt: 'Scan a barcode or type a product’s name.',
   productNotFound: 'No product has the code {{code}}.',
   formats: { date: 'd MMM yyyy', day: 'EEE d MMM', month: 'MMM yyyy', time: 'HH:mm', dateTime: 'd MMM yyyy HH:mm' },
 };

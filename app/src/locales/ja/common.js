@@ -71,7 +71,6 @@ export default {
   openSettings: '設定を開く',
   scanNotHere: 'この画面ではバーコードを読み取れません。',
   chooseProduct: '商品を選択',
-  productPrompt: 'バーコードを読み取るか、商品名を入力してください。',
   productNotFound: 'コード {{code}} の商品は登録されていません。',
   formats: { date: 'yyyy/MM/dd', day: 'M月d日(E)', month: 'yyyy年M月', time: 'HH:mm', dateTime: 'yyyy/MM/dd HH:mm' },
 };
