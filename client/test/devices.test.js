@@ -2,20 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { documentOf, plainText, text } from '@pos/domain/documents/rows';
-import { createDevices } from '../src/devices/createDevices.js';
 import { createFakeGateway } from '../src/devices/fakeGateway.js';
+import { openDevices } from '../src/devices/openDevices.js';
 import { createStandaloneTerminal } from '../src/devices/standaloneTerminal.js';
-
-function memoryStorage() {
-  const items = new Map();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, items.get(key) ?? null])),
-    setMany: async (entries) => Object.entries(entries).forEach(([key, value]) => items.set(key, value)),
-  };
-}
+import { openVault } from '../src/vault.js';
+import { memoryStorage } from './support/hardware.js';
 
 const paper = (key) => documentOf({ key, name: key, language: 'ja' }, [text(key)]);
 const CHARGE = { id: 'sale-1', type: 'charge', amount: 2000, draft: { total: 2000 } };
@@ -32,8 +23,8 @@ function till(failures = {}) {
     commit: async (attempt) => records.set(attempt.id, attempt.cardRef),
     printed: () => gateway.calls.filter((call) => !call.failure).map((call) => plainText(call.input)),
     async start() {
-      const devices = createDevices({ storage, gateway, now: () => 0 });
-      await devices.load();
+      const devices = await openDevices({ vault: await openVault(storage), now: () => 0 });
+      devices.attach(gateway);
       return devices;
     },
   };
@@ -64,20 +55,20 @@ test('a print that the app died during is still waiting', async () => {
 test('reprinting a paper that never came out is not a reissue, but the next one is', async () => {
   const { start, gateway, printed } = till({ printReceipt: 'fail' });
   const devices = await start();
-  await assert.rejects(devices.issue(paper('a')));
+  await assert.rejects(devices.prints.issue(paper('a')));
   gateway.failures.printReceipt = null;
   await devices.prints.print(paper('a'), { reissue: true });
-  await (await start()).issue(paper('a'));
+  await (await start()).prints.issue(paper('a'));
   assert.deepEqual(printed(), ['a', '【再発行】\na']);
 });
 
 test('a full disk does not stop a print, but does stop the terminal being asked', async () => {
   const { start, storage, printed, commit, gateway } = till();
   const devices = await start();
-  Object.assign(storage, { setItem: diskFull, setMany: diskFull });
+  Object.assign(storage, { setMany: diskFull, removeMany: diskFull });
   await devices.prints.print(paper('a'));
   assert.deepEqual(printed(), ['a']);
-  await assert.rejects(devices.cards.ask(CHARGE, commit), /disk full/);
+  await assert.rejects(devices.cards.ask(CHARGE, commit), { code: 'storage_failed' });
   assert.equal(gateway.calls.length, 1);
   assert.equal(attemptOf(devices), null);
 });

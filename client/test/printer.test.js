@@ -9,6 +9,7 @@ import { createDeviceGateway } from '../src/devices/gateway.js';
 import { createNetworkPrinter } from '../src/devices/networkPrinter.js';
 import { parsePrinterAddress } from '../src/devices/printerAddress.js';
 import { renderEscPos, renderHtml, renderSvg } from '../src/devices/render.js';
+import { createSystemPrinter } from '../src/devices/systemPrinter.js';
 
 const ASK_STATUS = '\x1dr';
 const TEA_RECEIPT = receipt(paidSale([item('緑茶', 220, 8, { qty: 2 })]), CONTEXT);
@@ -34,7 +35,11 @@ async function startPrinter(t, { status = 0, timeoutMs, ...settings } = {}) {
     ...settings,
   };
   const networkPrinter = createNetworkPrinter({ connect: net.createConnection, timeoutMs });
-  return { server, received, gateway: createDeviceGateway({ getDevice: () => device, networkPrinter }) };
+  return {
+    server,
+    received,
+    gateway: createDeviceGateway({ getDevice: () => device, getPrinters: () => ({ networkPrinter }) }),
+  };
 }
 
 const svgLines = (svg) =>
@@ -78,8 +83,7 @@ test('without sockets the system prints, and the drawer is reported as not opene
   const device = { printerAddr: 'printer.invalid', paperWidthMm: 58, drawerViaPrinter: true };
   const gateway = createDeviceGateway({
     getDevice: () => device,
-    networkPrinter: null,
-    printHtml: (html) => pages.push(html),
+    getPrinters: () => ({ networkPrinter: null, systemPrinter: createSystemPrinter((html) => pages.push(html)) }),
   });
   await gateway.printReceipt(TEA_RECEIPT);
   assert.match(pages[0], /width: 48mm/);

@@ -37,7 +37,7 @@ function netTaxes(soldTaxes, refundedTaxes) {
 }
 
 /**
- * `entries` are `{record}` in the order made, and a return's also has `priced` from `priceReturn`.
+ * `entries` are `{record}` in the order made, and a return's also has `refund` from `priceReturn`.
  * A later float corrects an earlier one, and `defaultFloat` stands when none was entered.
  */
 export function summariseTill(entries, defaultFloat) {
@@ -52,7 +52,7 @@ export function summariseTill(entries, defaultFloat) {
     net: { total: sales.total - returns.total, tax: sales.tax - returns.tax },
     taxes: netTaxes(
       recordsOf('sale').flatMap((sale) => priceSale(sale).taxes),
-      (byKind.return ?? []).flatMap((entry) => entry.priced.taxes),
+      (byKind.return ?? []).flatMap((entry) => entry.refund.taxes),
     ),
     float: recordsOf('float').at(-1)?.amount ?? defaultFloat,
     payIn: amountOf('payIn'),

@@ -14,11 +14,11 @@ const says = (document, ...passages) =>
 const mixedSale = paidSale([item('雑貨', 3300, 10), item('牛肉', 2160, 8)], { discount: 1000, tendered: 5000 });
 
 function cashReturn(original, lines) {
-  const priced = priceReturn(original, [0, 0], lines);
-  const { total, taxTotal } = priced;
+  const refund = priceReturn(original, [0, 0], lines);
+  const { total, taxTotal } = refund;
   const tenders = [{ type: 'cash', amount: total, changeGiven: 0 }];
   const record = { ...HEADING, kind: 'return', receiptNo: 'RAB23CD-000020', lines, total, taxTotal, tenders };
-  return { record, original, priced };
+  return { record, original, refund };
 }
 
 test('a receipt has everything a qualified simplified invoice needs', () => {

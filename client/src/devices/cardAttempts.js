@@ -1,64 +1,50 @@
 import { conflict } from '@pos/domain/refusal';
 import { createStore } from 'zustand/vanilla';
 
-const STORAGE_KEY = 'cardAttempt';
-
-export const cardTender = ({ amount, cardRef }) => ({ type: 'card', amount, changeGiven: 0, cardRef });
-
 /**
  * The one card payment or refund that is not yet in the journal. `store.attempt` is null, or
- * `{id, type, amount, draft, at, status, cardRef}` with a status of `asking`, `unknown` or `approved`.
+ * `{id, type, amount, employeeId, draft, at, status, cardRef}` with a status of `asking`, `unknown` or `approved`.
  *
- * `commit(attempt)` writes the record under `attempt.id`, from whatever the caller put in `draft`. It runs again if
- * the app dies before the attempt is cleared, so writing the same id twice must change nothing.
+ * After an approval, `commit({...attempt, tender, cleared})` writes the record under the attempt's id. It puts `cleared`
+ * in that same write, so that at every instant either the attempt or the record is stored, and never both.
  */
-export function createCardAttempts({ storage, gateway, now }) {
-  const store = createStore(() => ({ attempt: null }));
+export async function openCardAttempts({ vault, now, uuid }, gateway) {
+  const saved = await vault.cell('cardAttempt', null);
+  const store = createStore(() => ({ attempt: saved.getState() }));
   const show = (attempt) => store.setState({ attempt });
-  const save = (attempt) => storage.setItem(STORAGE_KEY, JSON.stringify(attempt));
+  const save = (attempt) => vault.commit(() => [[saved, attempt]]);
   let resolving = null;
-
-  async function load() {
-    const attempt = JSON.parse(await storage.getItem(STORAGE_KEY));
-    show(attempt?.status === 'asking' ? { ...attempt, status: 'unknown' } : attempt);
-  }
 
   /** Call before taking any tender: the customer may have paid already. */
   function assertResolved() {
     if (store.getState().attempt) throw conflict('card_unresolved', 'An earlier card result must be confirmed first.');
   }
 
-  async function clear() {
-    await storage.removeItem(STORAGE_KEY);
-    show(null);
+  async function complete(approved, commit) {
+    await save(approved);
+    const tender = { type: 'card', amount: approved.amount, changeGiven: 0, cardRef: approved.cardRef };
+    const committed = await commit({ ...approved, tender, cleared: [saved, null] });
+    if (saved.getState()) await save(null);
+    return committed;
   }
 
   async function conclude(attempt, { outcome, cardRef }, commit) {
-    if (outcome === 'unknown') {
-      show({ ...attempt, status: 'unknown' });
-      return { outcome };
-    }
-    if (outcome === 'declined') {
-      await clear();
-      return { outcome };
-    }
-    const approved = { ...attempt, status: 'approved', cardRef };
+    const approved = outcome === 'approved' && { ...attempt, status: 'approved', cardRef };
     try {
-      await save(approved);
-      const committed = await commit(approved);
-      await clear();
-      return { outcome, committed };
-    } catch (error) {
-      show(approved);
-      throw error;
+      if (approved) return { outcome, committed: await complete(approved, commit) };
+      if (outcome === 'declined') await save(null);
+      return { outcome };
+    } finally {
+      show(saved.getState() && (approved || attempt));
     }
   }
 
   /** `type` is `charge` or `refund`. Resolves with `{outcome, committed}`, where `committed` is what `commit` gave. */
-  async function ask({ id, type, amount, draft }, commit) {
+  async function ask({ id = uuid(), ...request }, commit) {
     assertResolved();
-    const attempt = { id, type, amount, draft, at: now(), status: 'asking' };
-    show(attempt);
+    // Stored as unknown, because that is what it will be if the app dies now.
+    const attempt = { ...request, id, at: now(), status: 'unknown' };
+    show({ ...attempt, status: 'asking' });
     try {
       await save(attempt);
     } catch (error) {
@@ -66,7 +52,9 @@ export function createCardAttempts({ storage, gateway, now }) {
       throw error;
     }
     // A terminal that fails may still have moved the money.
-    const result = await gateway[type]({ id, amount }).catch(() => ({ outcome: 'unknown' }));
+    const result = await gateway()
+      [attempt.type]({ id, amount: attempt.amount })
+      .catch(() => ({ outcome: 'unknown' }));
     return conclude(attempt, result, commit);
   }
 
@@ -78,5 +66,5 @@ export function createCardAttempts({ storage, gateway, now }) {
     return resolving;
   }
 
-  return { store, load, assertResolved, ask, resolve };
+  return { store, assertResolved, ask, resolve };
 }

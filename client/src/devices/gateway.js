@@ -1,5 +1,3 @@
-import { renderHtml } from './render.js';
-
 /**
  * The `DeviceGateway`: everything the register asks of its hardware. A failure rejects.
  *
@@ -8,23 +6,22 @@ import { renderHtml } from './render.js';
  * - `charge` and `refund` take `{id, amount}`, and resolve with `{outcome, cardRef}`. The outcome is `approved`,
  *   `declined` or `unknown`.
  *
- * `networkPrinter` is null where there are no sockets, as in a browser. `printHtml` is the system's printing.
+ * `getPrinters()` gives `{networkPrinter, systemPrinter}`. The first is null where there are no sockets, as in a browser.
  */
-export function createDeviceGateway({ getDevice, networkPrinter, printHtml, terminal }) {
-  const isNetworked = (device) => Boolean(networkPrinter && device.printerAddr);
+export function createDeviceGateway({ getDevice, getPrinters, getTerminal }) {
+  const networkPrinterOf = (device) => device.printerAddr && getPrinters().networkPrinter;
   return {
     async printReceipt(document) {
       const device = getDevice();
-      if (isNetworked(device)) await networkPrinter.print(document, device);
-      else await printHtml(renderHtml(document, device.paperWidthMm));
+      await (networkPrinterOf(device) || getPrinters().systemPrinter).print(document, device);
     },
     async openDrawer() {
       const device = getDevice();
-      if (!isNetworked(device) || !device.drawerViaPrinter) return false;
-      await networkPrinter.kickDrawer(device);
-      return true;
+      const printer = device.drawerViaPrinter && networkPrinterOf(device);
+      if (printer) await printer.kickDrawer(device);
+      return Boolean(printer);
     },
-    charge: (request) => terminal.charge(request),
-    refund: (request) => terminal.refund(request),
+    charge: (request) => getTerminal().charge(request),
+    refund: (request) => getTerminal().refund(request),
   };
 }

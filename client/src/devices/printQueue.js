@@ -1,34 +1,31 @@
 import { asReissue } from '@pos/domain/documents/parts';
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 const INDEX_KEY = 'prints';
-const jobKey = (key) => `print:${key}`;
+const jobKey = (key) => `print/${key}`;
+const issuedKey = (key) => `issued/${key}`;
 
 /**
  * A document is saved before it is printed and forgotten after, so neither a fault nor a crash loses it.
  * `store.waiting` holds the jobs that have not come out, as `{document, at}`, oldest first.
  * They are retried only on request, since a receipt that came out later would go to the wrong customer.
  */
-export function createPrintQueue({ storage, gateway, now }) {
-  const store = createStore(() => ({ waiting: [] }));
-  const jobs = new Map();
+export async function openPrintQueue({ vault, now }, gateway) {
+  const saved = await vault.readMany(((await vault.read(INDEX_KEY)) ?? []).map(jobKey));
+  const jobs = new Map(saved.filter(Boolean).map((job) => [job.document.key, job]));
+  const waiting = () => ({ waiting: [...jobs.values()] });
+  const store = createStore(waiting);
   const oneAtATime = new Mutex();
-  const publish = () => store.setState({ waiting: [...jobs.values()] });
-  const index = () => JSON.stringify([...jobs.keys()]);
+
   // A full disk must not stop the paper: the job then waits in memory alone.
-  const saveIfPossible = (write) => write.catch(() => {});
+  const saveIfPossible = (writes) => vault.commit(() => [[INDEX_KEY, [...jobs.keys()]], ...writes]).catch(noop);
 
-  async function load() {
-    const keys = JSON.parse((await storage.getItem(INDEX_KEY)) ?? '[]');
-    const saved = await storage.getMany(keys.map(jobKey));
-    for (const key of keys) if (saved[jobKey(key)]) jobs.set(key, JSON.parse(saved[jobKey(key)]));
-    publish();
-  }
-
-  async function forget(key) {
-    jobs.delete(key);
-    await saveIfPossible(storage.removeItem(jobKey(key)).then(() => storage.setItem(INDEX_KEY, index())));
+  async function forget(keys) {
+    for (const key of keys) jobs.delete(key);
+    await saveIfPossible([]);
+    await vault.remove(keys.map(jobKey)).catch(noop);
   }
 
   async function send(job) {
@@ -37,33 +34,41 @@ export function createPrintQueue({ storage, gateway, now }) {
       await oneAtATime.runExclusive(async () => {
         // A second press, or a discard, may have dealt with it while it waited its turn.
         if (jobs.get(key) !== job) return;
-        await gateway.printReceipt(job.document);
-        await forget(key);
+        await gateway().printReceipt(job.document);
+        await forget([key]);
       });
     } finally {
-      publish();
+      store.setState(waiting());
     }
   }
 
-  /** Rejects with the printer's fault, leaving the job waiting. A paper that never came out is not marked as a reissue. */
-  async function print(original, { reissue = false } = {}) {
+  async function enqueue(original, reissue, also) {
     const earlier = jobs.get(original.key);
     const isMarked = earlier ? earlier.document.reissue : reissue;
     const job = { document: isMarked ? asReissue(original) : original, at: earlier?.at ?? now() };
     jobs.set(original.key, job);
-    await saveIfPossible(storage.setMany({ [jobKey(original.key)]: JSON.stringify(job), [INDEX_KEY]: index() }));
+    await saveIfPossible([[jobKey(original.key), job], ...also]);
     await send(job);
   }
 
-  /** Prints the waiting jobs with these keys, in order, and stops at the first fault. */
-  async function retry(keys) {
-    for (const key of keys) if (jobs.has(key)) await send(jobs.get(key));
-  }
+  return {
+    store,
 
-  async function discard(keys) {
-    for (const key of keys) await forget(key);
-    publish();
-  }
+    /** Rejects with the printer's fault, and the job waits. A paper that never came out is not marked as a reissue. */
+    print: (document, { reissue = false } = {}) => enqueue(document, reissue, []),
 
-  return { store, load, print, retry, discard };
+    /** For a paper given on request, such as a formal receipt: each one after this register's first is a reissue. */
+    issue: async (document) =>
+      enqueue(document, await vault.read(issuedKey(document.key)), [[issuedKey(document.key), true]]),
+
+    /** Prints the waiting jobs with these keys, in order, and stops at the first fault. */
+    async retry(keys) {
+      for (const key of keys) if (jobs.has(key)) await send(jobs.get(key));
+    },
+
+    async discard(keys) {
+      await forget(keys);
+      store.setState(waiting());
+    },
+  };
 }

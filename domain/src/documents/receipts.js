@@ -85,10 +85,10 @@ export function formalReceipt(sale, { addressee, purpose }, context) {
   ]);
 }
 
-/** `original` is the sale, and `priced` is what `priceReturn` gave for this return. */
-export function returnReceipt(record, { original, priced }, context) {
+/** `original` is the sale, and `refund` is what `priceReturn` gave for this return. */
+export function returnReceipt(record, { original, refund }, context) {
   const words = wordingFor(context.language);
-  const lines = priced.lines.map((line) => ({ ...original.lines[line.lineIndex], ...line }));
+  const lines = refund.lines.map((line) => ({ ...original.lines[line.lineIndex], ...line }));
   return recordDocument('returnReceipt', record, context, [
     issuerRows(context),
     title(words.returnReceipt),
@@ -99,7 +99,7 @@ export function returnReceipt(record, { original, priced }, context) {
     lines.map((line) => [yenRow(itemName(line), line.amount), text(`  × ${line.qty}`)]),
     rule(),
     yenRow(words.refundTotal, record.total, { bold: true, large: true }),
-    taxRows(priced.taxes, words),
+    taxRows(refund.taxes, words),
     rule(),
     record.tenders.map((tender) => [yenRow(words.refundBy[tender.type], tender.amount), slipRow(tender, words)]),
     legend(lines, words),

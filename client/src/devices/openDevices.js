@@ -1,0 +1,17 @@
+import { openCardAttempts } from './cardAttempts.js';
+import { openPrintQueue } from './printQueue.js';
+
+/** The print queue and the card attempts. `attach` gives them their `DeviceGateway`, before the first use. */
+export async function openDevices(client) {
+  let attached = null;
+  const gateway = () => attached;
+  const [prints, cards] = await Promise.all([openPrintQueue(client, gateway), openCardAttempts(client, gateway)]);
+  return {
+    prints,
+    cards,
+    openDrawer: () => attached.openDrawer(),
+    attach(deviceGateway) {
+      attached = deviceGateway;
+    },
+  };
+}
