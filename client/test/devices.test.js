@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { documentOf, plainText, text } from '@pos/domain/documents/rows';
+import { createStore } from 'zustand/vanilla';
 import { createFakeGateway } from '../src/devices/fakeGateway.js';
 import { openDevices } from '../src/devices/openDevices.js';
 import { createStandaloneTerminal } from '../src/devices/standaloneTerminal.js';
@@ -23,7 +24,11 @@ function till(failures = {}) {
     commit: async (attempt) => records.set(attempt.id, attempt.cardRef),
     printed: () => gateway.calls.filter((call) => !call.failure).map((call) => plainText(call.input)),
     async start() {
-      const devices = await openDevices({ vault: await openVault(storage), now: () => 0 });
+      const devices = await openDevices({
+        vault: await openVault(storage),
+        now: () => 0,
+        counts: createStore(() => ({})),
+      });
       devices.attach(gateway);
       return devices;
     },

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import * as field from './fields.js';
 
-const MOST_PIECES = 99_999;
+export const MOST_PIECES = 99_999;
 const drawerYen = z.int().min(-1e12).max(1e12);
 const pieces = (least) => z.record(z.string().regex(/^[1-9]\d{0,5}$/), z.int().min(least).max(MOST_PIECES));
 
@@ -27,4 +27,14 @@ export function cashEventFault({ kind, denominations, counted }) {
   if (kind === 'change' && valueOfPieces(denominations) !== 0) return 'Change-making must net to zero.';
   if (counted !== undefined && valueOfPieces(denominations) !== counted) return 'The count does not add up.';
   return null;
+}
+
+export const floatSchema = z.object({ amount: field.yen });
+export const cashMoveSchema = z.object(CASH_EVENTS.payIn.fields);
+
+/** What change-making does to the drawer: the pieces `received` count up and those `given` count down. */
+export function netPieces(received, given) {
+  const values = Object.keys({ ...received, ...given });
+  const changes = values.map((value) => [value, (received[value] ?? 0) - (given[value] ?? 0)]);
+  return Object.fromEntries(changes.filter(([, change]) => change !== 0));
 }

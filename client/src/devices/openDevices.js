@@ -6,6 +6,9 @@ export async function openDevices(client) {
   let attached = null;
   const gateway = () => attached;
   const [prints, cards] = await Promise.all([openPrintQueue(client, gateway), openCardAttempts(client, gateway)]);
+  const count = ({ waiting }) => client.counts.setState({ devices: waiting.length });
+  count(prints.store.getState());
+  prints.store.subscribe(count);
   return {
     prints,
     cards,

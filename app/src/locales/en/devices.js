@@ -68,6 +68,7 @@ export default {
   testTerminal: 'Practise',
   practised: 'That was practice. Nothing was recorded.',
   edit: 'Change device settings',
+  editOffline: 'Settings cannot be changed offline',
   printerAddr: 'Printer address',
   printerAddrHint:
     'Such as 192.168.1.50, for the phone and tablet app. Leave it blank to use the system’s print dialog.',

@@ -68,6 +68,7 @@ export default {
   testTerminal: '操作練習',
   practised: '練習のため、何も記録していません。',
   edit: '機器の設定を変更',
+  editOffline: 'オフライン中は設定を変更できません',
   printerAddr: 'プリンターのアドレス',
   printerAddrHint: '例：192.168.1.50（スマートフォン・タブレットのアプリ用）。空欄ならシステムの印刷画面を使います。',
   paperWidth: '用紙幅',
