@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import { Keypad } from '../../components';
+
+/** Sets the form's price. The first digit replaces a price that was already there, and Enter submits. */
+export default function PriceKeypad({ form, compact }) {
+  const [digits, setDigits] = useState('');
+
+  function change(typed) {
+    setDigits(typed.replace(/^0+(?=\d)/, ''));
+    form.setFieldValue('price', typed === '' ? null : Number(typed));
+  }
+
+  return <Keypad doubleZero compact={compact} value={digits} onChange={change} onSubmit={form.submit} />;
+}

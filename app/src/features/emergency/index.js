@@ -1,0 +1,3 @@
+export { default as CorrectProvisionalButton, useProvisionalCorrection } from './CorrectProvisionalButton';
+export { default as ProvisionalBadge } from './ProvisionalBadge';
+export { clearForSale, explainScan, useScanResolver } from './resolveScan';
