@@ -15,6 +15,11 @@ export const productSchema = z.object({
   purchaseCategoryId: field.id.nullish(),
 });
 
+/** In a form, a code left empty is no code. */
+export const productFormSchema = productSchema.extend({
+  code: z.preprocess((typed) => typed?.trim() || null, field.productCode.nullable()),
+});
+
 /** With `version`, the edit is refused if someone else has changed the product since. */
 export const productEditSchema = productSchema
   .partial()

@@ -5,14 +5,20 @@ import { insertRows } from '../../database/bulk.js';
 import { lockCounter } from '../../database/counters.js';
 import { newId } from '../../ids.js';
 import { changesBetween, writeAudit } from '../audit/trail.js';
+import { recordFinalTerms } from '../emergency/finalTerms.js';
 import { requireChoosable } from '../masters/references.js';
 import { requireProduct } from './find.js';
 import { blankProduct, fromRow, toRow, todayFor } from './rows.js';
 
 /** The one way to change products. `work(trx, seq)` runs with the catalogue locked, and stamps its rows with `seq`. */
-export async function changeCatalogue({ db, live }, work) {
-  const result = await db.transaction().execute(async (trx) => work(trx, await lockCounter(trx, 'catalogue')));
-  live.publish(['catalogue']);
+export async function changeCatalogue(services, work) {
+  const result = await services.db.transaction().execute(async (trx) => {
+    const seq = await lockCounter(trx, 'catalogue');
+    const outcome = await work(trx, seq);
+    await recordFinalTerms(trx, services, seq);
+    return outcome;
+  });
+  services.live.publish(['catalogue']);
   return result;
 }
 
