@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { isValidGtin } from './codes.js';
 import * as field from './fields.js';
-import { LIMITS } from './limits.js';
 
+const NAMED_CHARACTERS = 40;
 const NAMED_DIGITS = 4;
 const FAR_FACTOR = 2;
 
@@ -16,8 +16,8 @@ export function makerPrefixes(code) {
 
 /** A receipt must say what was sold, so the name that needs no typing starts with the department's. */
 export function defaultName(departmentName, code) {
-  const tail = Array.from(code).slice(-NAMED_DIGITS).join('');
-  return `${departmentName.slice(0, LIMITS.nameLength - tail.length - 1)} ${tail}`;
+  const head = Array.from(departmentName).slice(0, NAMED_CHARACTERS).join('');
+  return `${head} ${Array.from(code).slice(-NAMED_DIGITS).join('')}`;
 }
 
 /** `usual` is a department's `{low, high}` prices, or null while it has too few products to tell. */
