@@ -12,6 +12,9 @@ export async function openCart(client) {
 
   function requireFree() {
     if (isLeaving) throw conflict('cart_busy', 'This sale is already being completed.');
+    // The customer may have paid for exactly this cart.
+    const cards = client.devices?.cards;
+    if (cards?.store.getState().attempt?.type === 'charge') cards.assertResolved();
   }
 
   // The screen never waits for the disk. If this save fails the next change repeats it, and paying reports it.
@@ -54,11 +57,21 @@ export async function openCart(client) {
 
   const lacksApproval = () => needsApproval(store.getState()) && !session.can('discount.high');
 
+  /** Hands `take(sale, emptied)` the sale record's fields, all but its tenders, once it may be paid for. */
+  const checkOut = (take) =>
+    handOver((cart, emptied) => {
+      const employee = session.require('register.sell');
+      if (lacksApproval()) throw forbidden('This discount needs a manager’s approval.');
+      client.devices?.cards.assertResolved();
+      return take({ ...saleFromCart(cart, taxMode(), []), employeeId: employee.id }, emptied);
+    });
+
   return {
     store,
     change,
     freeze,
     handOver,
+    checkOut,
     lacksApproval,
 
     /** `unitPrice` overrides the product's, for a label that carries its own. */
@@ -72,15 +85,8 @@ export async function openCart(client) {
 
     /**
      * Makes the cart a sale and gives its journal entry. Only then may the drawer open. If it throws, nothing was
-     * stored and the cart is as it was. `fields` can fix the `id` and `employeeId`, as a card attempt does.
+     * stored and the cart is as it was.
      */
-    complete: (tenders, { fields, also = [] } = {}) =>
-      handOver((cart, emptied) => {
-        if (!fields?.employeeId) {
-          session.require('register.sell');
-          if (lacksApproval()) throw forbidden('This discount needs a manager’s approval.');
-        }
-        return records.record({ ...saleFromCart(cart, taxMode(), tenders), ...fields }, { also: [emptied, ...also] });
-      }),
+    complete: (tenders) => checkOut((sale, emptied) => records.record({ ...sale, tenders }, { also: [emptied] })),
   };
 }

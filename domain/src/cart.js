@@ -15,12 +15,12 @@ const SALE_LINE_FIELDS = [
   'ratePct',
   'rounding',
   'reduced',
+  'provisional',
 ];
 
 export const EMPTY_CART = Object.freeze({
   lines: [],
   nextKey: 1,
-  lastKey: null,
   discount: null,
   approval: null,
   customer: null,
@@ -34,16 +34,21 @@ export function discountYen(discount, amount) {
   return discount.type === 'percent' ? percentOf(amount, discount.value) : Math.min(discount.value, amount);
 }
 
-const listAmountOf = (line) => line.qty * line.unitPrice;
-const lineDiscountOf = (line) => discountYen(line.discount, listAmountOf(line));
-const subtotalOf = (lines) => sumBy(lines, (line) => listAmountOf(line) - lineDiscountOf(line));
+export const listAmountOf = (line) => line.qty * line.unitPrice;
+export const lineDiscountOf = (line) => discountYen(line.discount, listAmountOf(line));
+export const subtotalOf = (lines) => sumBy(lines, (line) => listAmountOf(line) - lineDiscountOf(line));
+const subtotalDiscountOf = (cart) => discountYen(cart.discount, subtotalOf(cart.lines));
 
-function saleTerms(cart, taxMode) {
-  const lines = cart.lines.map((line) => ({ ...pick(line, SALE_LINE_FIELDS), lineDiscount: lineDiscountOf(line) }));
-  return { taxMode, lines, subtotalDiscount: discountYen(cart.discount, subtotalOf(cart.lines)) };
-}
+export const unitsIn = ({ lines }) => sumBy(lines, (line) => line.qty);
 
-export const priceCart = (cart, taxMode) => priceSale(saleTerms(cart, taxMode));
+// Pricing needs no copy of the whole line, and a long cart is priced at every scan.
+const pricingTerms = (line) => {
+  const { qty, unitPrice, ratePct, rounding, reduced } = line;
+  return { qty, unitPrice, ratePct, rounding, reduced, lineDiscount: lineDiscountOf(line) };
+};
+
+export const priceCart = (cart, taxMode) =>
+  priceSale({ taxMode, lines: cart.lines.map(pricingTerms), subtotalDiscount: subtotalDiscountOf(cart) });
 
 export function assertWithinLimits(cart, taxMode) {
   if (cart.lines.length > LIMITS.linesPerSale) throw overLimit('lines a sale', LIMITS.linesPerSale);
@@ -64,7 +69,6 @@ function assertDiscountFits(discount, amount) {
 
 export const editLine = (cart, key, changes) => ({
   ...cart,
-  lastKey: key,
   lines: cart.lines.map((line) => (line.key === key ? { ...line, ...changes } : line)),
 });
 
@@ -73,11 +77,12 @@ const isSameGoods = (line, item) =>
   !line.discount &&
   ['productId', 'unitPrice', 'ratePct'].every((field) => line[field] === item[field]);
 
+/** The line that was rung last is always the last line, also when it only grew. */
 export function addItem(cart, item, qty = 1) {
   const twin = cart.lines.find((line) => isSameGoods(line, item));
-  if (twin) return editLine(cart, twin.key, { qty: twin.qty + qty });
-  const line = { ...item, key: cart.nextKey, qty, discount: null };
-  return { ...cart, lines: [...cart.lines, line], lastKey: line.key, nextKey: cart.nextKey + 1 };
+  const line = twin ? { ...twin, qty: twin.qty + qty } : { ...item, key: cart.nextKey, qty, discount: null };
+  const others = cart.lines.filter((other) => other !== twin);
+  return { ...cart, lines: [...others, line], nextKey: cart.nextKey + 1 };
 }
 
 export function removeLine(cart, key) {
@@ -99,6 +104,7 @@ export function discountSubtotal(cart, discount) {
 
 /** The lines over the limit, as `{key, listAmount, yenOff}`. Tax plays no part in this. */
 function highDiscounts(cart) {
+  if (!cart.discount && !cart.lines.some((line) => line.discount)) return [];
   const priced = priceCart(cart, 'inclusive');
   return priced.lines.flatMap((line, index) =>
     isHighDiscount(line, priced)
@@ -122,11 +128,12 @@ export const approveDiscounts = (cart, employeeId) => ({
 
 /** The sale record's own fields. The register adds its id, number, employee and times. */
 export function saleFromCart(cart, taxMode, tenders) {
-  const terms = saleTerms(cart, taxMode);
-  const { taxTotal, total } = priceSale(terms);
+  const { subtotalDiscount, taxTotal, total } = priceCart(cart, taxMode);
   return {
     kind: 'sale',
-    ...terms,
+    taxMode,
+    lines: cart.lines.map((line) => ({ ...pick(line, SALE_LINE_FIELDS), lineDiscount: lineDiscountOf(line) })),
+    subtotalDiscount,
     taxTotal,
     total,
     tenders,

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'Pay',
+  cash: 'Cash',
+  card: 'Card',
+  tendered: 'Tendered',
+  exact: 'Exact',
+  change: 'Change',
+  short: 'Still to pay',
+  confirm: 'Confirm payment',
+  charge: 'Charge {{amount}}',
+  cardPrompt: 'Press the button below, then take the card on the terminal.',
+  cardNotTaken: 'The card did not go through, and no money moved. Please try again.',
+  cardRecorded: 'The card result is recorded as {{receiptNo}}.',
+  paidByCard: 'Paid by card',
+  complete: 'Sale complete',
+  nextSale: 'Next sale',
+  scanForNext: 'Scanning an item starts the next sale.',
+  scanIgnored: 'That scan was not added. Close Pay to add more items.',
+  notSaved:
+    'The sale could not be saved, so it is not complete. The cart is unchanged. Free some space on this device and try again.',
+  errors: {
+    card_offline: 'Card unavailable offline',
+    tender_short: 'The cash tendered is less than the total.',
+  },
+};

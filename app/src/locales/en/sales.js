@@ -1,1 +1,22 @@
-export default {};
+export default {
+  receiptNo: 'Receipt number',
+  yesterday: 'Yesterday',
+  filter: 'Filter',
+  period: '{{from}} – {{to}}',
+  customer: 'Customer',
+  localOnly: 'Offline, this list has only this register’s sales.',
+  empty: 'There are no sales yet. Each one appears here as it is completed.',
+  noMatch: 'No sale matches. Check the number or the dates.',
+  showAll: 'Show all sales',
+  detail: 'Sale details',
+  bizDate: 'Business day',
+  segment: 'Segment',
+  guestCount: 'Customer count',
+  return: 'Return',
+  status: { returned: 'Returned', partiallyReturned: 'Partly returned' },
+  returnedOf: '{{qty}} of {{sold}} returned',
+  reprint: 'Reprint',
+  formalReceipt: 'Formal receipt',
+  takeReturn: 'Take a return',
+  original: 'Original sale',
+};

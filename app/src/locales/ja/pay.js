@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'お会計',
+  cash: '現金',
+  card: 'カード',
+  tendered: 'お預り',
+  exact: 'ちょうど',
+  change: 'お釣り',
+  short: '不足',
+  confirm: '会計を確定',
+  charge: '{{amount}} をカード決済',
+  cardPrompt: '下のボタンを押してから、決済端末でカードをお預かりください。',
+  cardNotTaken: 'カードの処理は成立しておらず、お金は動いていません。もう一度お試しください。',
+  cardRecorded: 'カードの結果を {{receiptNo}} として記録しました。',
+  paidByCard: 'カードでお支払い済み',
+  complete: 'お会計完了',
+  nextSale: '次のお会計へ',
+  scanForNext: '商品を読み取ると、次のお会計が始まります。',
+  scanIgnored: '読み取った商品は追加していません。追加するにはお会計を閉じてください。',
+  notSaved:
+    '保存できなかったため、お会計は完了していません。商品はそのまま残っています。端末の空き容量を確保して、もう一度お試しください。',
+  errors: {
+    card_offline: 'オフライン中はカードを利用できません',
+    tender_short: 'お預り金額が合計に足りません。',
+  },
+};

@@ -1,1 +1,37 @@
-export default {};
+export default {
+  findPrompt: 'レシートを読み取るか、番号を入力してください（他店のレシートも可）。自店の最近の取引からも選べます。',
+  offlineNote: 'オフライン中は、このレジの現金取引だけを返品できます。',
+  notFound: '{{receiptNo}} の取引は見つかりません。レシートの番号をお確かめください。',
+  showRecent: '最近の取引を表示',
+  otherReceipt: '別のレシート',
+  everything: 'すべて返品',
+  quantity: '返品数',
+  left_other: '残り{{count}}点',
+  refund: '返金額',
+  refundBy: { cash: '現金で返金', card: 'カードに返金' },
+  confirmTitle: '返品を確定しますか？',
+  question: {
+    cash: '{{amount}} を現金で返金します。確定した返品は取り消せません。',
+    card: '{{amount}} をカードに返金します。確定した返品は取り消せません。',
+  },
+  complete: '返品完了',
+  outcome: { cash: 'お客様へのご返金', card: 'カードに返金済み' },
+  interrupted:
+    'この返品は途中で中断されました。すでに現金をお渡ししていないか、お確かめください。ドロアは現金管理の画面から開けられます。',
+  unfinished: '{{receiptNo}}：{{amount}} が未返金です',
+  waitingFor: {
+    confirming: 'サーバーの確認が取れていません。確認できるまで返金しないでください。',
+    refunding: '返品は記録済みですが、カードへの返金が済んでいません。',
+  },
+  resume: { confirming: 'もう一度確認', refunding: 'カードに返金' },
+  notice: '完了していない返品があります。',
+  see: '確認する',
+  errors: {
+    over_return_limit: '返品できる数を超えています。返金はしていません。数量をお確かめください。',
+    return_unfinished: 'この取引には完了していない返品があります。「別のレシート」からご確認ください。',
+    return_offline: 'オフライン中は、このレジの取引しか返品できません。接続が戻ってからお試しください。',
+    return_changed: 'この取引の一部が、別のレジで返品されました。返金はしていません。数量をお確かめください。',
+    return_refused: '返品は受け付けられませんでした。返金はしていません。',
+    card_refund_offline: 'オフライン中はカードへの返金ができません。接続が戻ってからお試しください。',
+  },
+};

@@ -1,1 +1,22 @@
-export default {};
+export default {
+  receiptNo: 'レシート番号',
+  yesterday: '昨日',
+  filter: '絞り込み',
+  period: '{{from}}〜{{to}}',
+  customer: '顧客',
+  localOnly: 'オフライン中は、このレジの取引だけを表示します。',
+  empty: '取引はまだありません。お会計が済むと、ここに表示されます。',
+  noMatch: '該当する取引がありません。番号や日付をお確かめください。',
+  showAll: 'すべての取引を表示',
+  detail: '取引の詳細',
+  bizDate: '営業日',
+  segment: '客層',
+  guestCount: '客数',
+  return: '返品',
+  status: { returned: '返品済み', partiallyReturned: '一部返品' },
+  returnedOf: '{{sold}}点中{{qty}}点を返品',
+  reprint: '再発行',
+  formalReceipt: '領収書',
+  takeReturn: '返品する',
+  original: '元の取引',
+};
