@@ -118,9 +118,8 @@ test('anyone who sells may confirm a price as given, but another price needs the
   const { id: employeeId } = await chain.addStaff(['register.sell'], b);
 
   assert.equal((await propose(b, product, 'confirmed', { employeeId, price: 1 })).status, 403);
-  for (const _ of ['sent', 'resent']) {
-    assert.equal((await propose(b, product, 'confirmed', { employeeId, id: 'once' })).status, 200);
-  }
+  const confirm = async () => (await propose(b, product, 'confirmed', { employeeId, id: 'once' })).status;
+  assert.deepEqual([await confirm(), await confirm()], [200, 200]);
   const { proposals, disagrees } = await entryOf(product);
   assert.deepEqual([proposals.map(({ kind }) => kind), disagrees.price], [['registered', 'confirmed'], false]);
 });
