@@ -17,6 +17,16 @@ export const optionsOf = (masters, chosen, labelOf = (master) => master.name) =>
 /** Options whose labels are the texts under `key`. */
 export const choicesOf = (key, values) => values.map((value) => ({ value, label: t(`${key}.${value}`) }));
 
+/** An option for each area that some store names. */
+export function areasOf(stores) {
+  const areas = stores.map((store) => store.area).filter(Boolean);
+  return [...new Set(areas)].map((area) => ({
+    value: area,
+    label: area,
+    hint: t('products.prices.areaStores', { number: areas.filter((other) => other === area).length }),
+  }));
+}
+
 const MOST_NAMED = 3;
 
 export function storeNames(stores, storeIds) {

@@ -14,7 +14,6 @@ export default {
     about: 'Receipt details, tax mode and business day',
     add: 'Open a new store',
     edit: 'Edit the store',
-    create: 'Open the store',
     empty: 'There are no open stores.',
     active: 'Open',
     retired: 'Closed',

@@ -20,7 +20,7 @@ export default {
   offline: 'Offline: searching this device’s copy of the products.',
   statuses: { active: 'On sale', provisional: 'Provisional', retired: 'Retired' },
   details: 'Details',
-  withTax: 'With tax',
+  editOffline: 'Products cannot be edited offline.',
   priceHere: 'Price in this store',
   hasOverride: 'Store price',
   hasSchedule: 'Change scheduled',
@@ -60,8 +60,6 @@ export default {
     paper: 'Paper',
     papers: { receipt: 'Receipt printer', a4: 'A4 sheet' },
     a4Hint: '24 labels of 70 × 33.9 mm. Print at 100%.',
-    price: '{{price}} incl. tax',
-    documentName: 'Labels: {{name}}',
   },
   errors: {
     date_past: 'Choose today or a later date.',

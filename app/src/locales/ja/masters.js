@@ -14,7 +14,6 @@ export default {
     about: 'レシートの記載内容、内税・外税、営業日',
     add: '新しい店舗を開設',
     edit: '店舗を編集',
-    create: '開設する',
     empty: '営業中の店舗はありません。',
     active: '営業中',
     retired: '閉店',

@@ -20,7 +20,7 @@ export default {
   offline: 'オフラインのため、この端末の商品データから検索しています。',
   statuses: { active: '販売中', provisional: '仮登録', retired: '取扱終了' },
   details: '商品情報',
-  withTax: '税込価格',
+  editOffline: 'オフライン中は商品を編集できません。',
   priceHere: '自店の売価',
   hasOverride: '店舗別売価',
   hasSchedule: '変更予定あり',
@@ -60,8 +60,6 @@ export default {
     paper: '用紙',
     papers: { receipt: 'レシートプリンター', a4: 'A4ラベル用紙' },
     a4Hint: '24面（70×33.9mm）の用紙に、倍率100%で印刷してください。',
-    price: '税込 {{price}}',
-    documentName: 'ラベル：{{name}}',
   },
   errors: {
     date_past: '今日以降の日付を選んでください。',

@@ -1,0 +1,88 @@
+import { LIMITS } from '@pos/domain/limits';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, List, ListRow, Row, Screen, Text } from '../../../components';
+import { byId } from '../../../features/masters/options';
+import { formatDateTime } from '../../../locales';
+import { useApiList, useCan, useMasters, useSession } from '../../../stores';
+import { describeChanges } from './describe';
+import EntrySheet from './EntrySheet';
+import Filters, { SUBJECT_ICONS } from './Filters';
+
+const LINES_IN_A_ROW = 3;
+
+export default function Audit() {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState({ subjectId: useLocalSearchParams().subjectId });
+  const [isFiltering, setFiltering] = useState(false);
+  const [opened, setOpened] = useState(null);
+  const { isChain } = useSession();
+  const entries = useApiList('/audit', filters);
+  const seesRoles = useCan(['roles.edit', 'employees.edit']);
+  const roles = useApiList('/masters/roles', { limit: LIMITS.rowsPerPage }, { enabled: seesRoles }).items;
+  const masters = { ...useMasters(), roles };
+  const filterCount = Object.values(filters).filter(Boolean).length;
+
+  function inWords(entry) {
+    const subject = t(`audit.subjects.${entry.subject}`, { defaultValue: entry.subject });
+    const place = isChain && byId(masters.stores, entry.storeId)?.name;
+    return {
+      ...entry,
+      title: entry.label === entry.subjectId ? subject : t('audit.titled', { subject, label: entry.label }),
+      icon: SUBJECT_ICONS[entry.subject] ?? 'create',
+      origin: [formatDateTime(entry.at), entry.employeeName, place].filter(Boolean).join(' · '),
+      lines: describeChanges(entry, masters),
+    };
+  }
+
+  function renderRow(raw) {
+    const entry = inWords(raw);
+    return (
+      <ListRow
+        icon={entry.icon}
+        title={entry.title}
+        subtitle={entry.origin}
+        stripe={entry.subject === 'pin-clash' && 'pending'}
+        onPress={() => setOpened(entry)}
+      >
+        {entry.lines.length > 0 && (
+          <Column gap="xs">
+            {entry.lines.slice(0, LINES_IN_A_ROW).map(({ label, text }) => (
+              <Text key={label} numberOfLines={2}>
+                <Text color="caption">{`${label}  `}</Text>
+                {text}
+              </Text>
+            ))}
+          </Column>
+        )}
+      </ListRow>
+    );
+  }
+
+  function narrow(chosen) {
+    setFilters(chosen);
+    setOpened(null);
+  }
+
+  return (
+    <Screen title={t('audit.title')} scroll={false}>
+      <Row wrap>
+        <Button
+          variant="secondary"
+          icon="funnel"
+          label={filterCount > 0 ? t('audit.filtered', { number: filterCount }) : t('audit.filter')}
+          onPress={() => setFiltering(true)}
+        />
+        {filterCount > 0 && <Button variant="ghost" label={t('audit.showAll')} onPress={() => setFilters({})} />}
+      </Row>
+      <List
+        query={entries}
+        renderItem={renderRow}
+        empty={filterCount > 0 ? { icon: 'search-outline' } : { icon: 'footsteps-outline', message: t('audit.empty') }}
+      />
+      {isFiltering && <Filters filters={filters} onChange={setFilters} onClose={() => setFiltering(false)} />}
+      {opened && <EntrySheet entry={opened} onFilter={narrow} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+}
