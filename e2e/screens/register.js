@@ -57,6 +57,8 @@ export function register(device) {
       await enterDiscount(discount);
     },
 
+    openCustomerDetails: () => device.tap(new RegExp(t('register.customerDetails'))),
+
     async openPay() {
       await device.tap('pay.title');
       await device.dialog('pay.title').waitFor();
@@ -83,7 +85,12 @@ export function register(device) {
         .getByRole('status', { name: t('pay.change') })
         .getByText(formatYen(amount), { exact: true })
         .waitFor(),
-    receiptNo: async () => (await device.dialog('pay.complete').innerText()).match(/R\w{6}-\d{6}/)[0],
+    receiptNo: () =>
+      device
+        .dialog('pay.complete')
+        .getByText(/^R\w{6}-\d{6}$/)
+        .first()
+        .innerText(),
 
     async nextSale() {
       await device.tap('pay.nextSale');

@@ -17,7 +17,11 @@ function CustomerPill() {
   );
   return (
     <>
-      <Touchable label={t('register.customerDetails')} style={styles.pillTarget} onPress={() => setOpen(true)}>
+      <Touchable
+        label={`${t('register.customerDetails')}: ${summary}`}
+        style={styles.pillTarget}
+        onPress={() => setOpen(true)}
+      >
         <View style={styles.pill}>
           <Icon name="person" size={16} color="white" />
           <Text variant="label" color="white" numberOfLines={1} ellipsizeMode="middle">

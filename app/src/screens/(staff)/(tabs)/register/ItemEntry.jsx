@@ -18,7 +18,8 @@ export default function ItemEntry({ onCode, onProduct, onPay, children }) {
 
   const clearing = (ring) => (item) => {
     setText('');
-    return ring(item);
+    // Not awaited: a burst of scans must all be in line before a press of Pay is.
+    ring(item);
   };
   const ringCode = clearing(onCode);
   const ringProduct = clearing(onProduct);
