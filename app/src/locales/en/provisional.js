@@ -34,7 +34,6 @@ export default {
   merge: {
     search: 'Search all products',
     choose: 'Merge into',
-    into: 'Merge into {{name}}',
     title: 'Check the merge',
     codes: 'Extra code',
     sales: 'Sales that follow',

@@ -31,7 +31,6 @@ export default {
   merge: {
     search: '統合先を検索',
     choose: '統合先の商品',
-    into: '「{{name}}」に統合',
     title: '統合の確認',
     codes: '追加されるコード',
     sales: '引き継ぐ売上',

@@ -32,7 +32,6 @@ export default function LookAlikes({ id, onChoose }) {
               flat
               key={product.id}
               title={product.name}
-              label={t('provisional.merge.into', { name: product.name })}
               subtitle={product.code}
               badges={badgesOf(product)}
               trailing={<Money amount={product.price} />}

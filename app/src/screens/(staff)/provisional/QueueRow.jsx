@@ -24,7 +24,6 @@ export default function QueueRow({ entry, onPress }) {
       stripe={isDisputed && 'pending'}
       badges={isDisputed && <Disagreements entry={entry} />}
       trailing={figures}
-      label={name}
       onPress={onPress}
     >
       <Column gap="xs">
