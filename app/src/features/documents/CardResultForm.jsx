@@ -6,6 +6,7 @@ import { Banner, Button, Column, confirm, FormField, FormSheet, Money, Text, use
 export default function CardResultForm({ attempt, onResult }) {
   const { t } = useTranslation();
   const { type, amount, status, cardRef } = attempt;
+  const isInDoubt = status === 'unknown' || status === 'approved';
   const form = useForm({
     schema: cardSlipSchema,
     defaultValues: { cardRef: cardRef ?? '' },
@@ -18,7 +19,7 @@ export default function CardResultForm({ attempt, onResult }) {
       message: t('devices.card.declineQuestion'),
       danger: true,
     };
-    if (status === 'asking' || (await confirm(question))) await onResult({ outcome: 'declined' });
+    if (!isInDoubt || (await confirm(question))) await onResult({ outcome: 'declined' });
   }
 
   return (

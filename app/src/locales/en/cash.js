@@ -1,10 +1,10 @@
 export default {
   title: 'Cash',
-  drawer: 'This register’s drawer',
+  drawer: "This register's drawer",
   kinds: { float: 'Float', change: 'Change-making', drawer: 'Open drawer', payIn: 'Pay-in', payOut: 'Pay-out' },
   floatCarried: 'Float (not yet confirmed)',
   floatHint: 'The cash in the drawer when the day opens. Enter it again to correct it.',
-  floatQuestion: 'Is today’s float {{amount}}?',
+  floatQuestion: "Is today's float {{amount}}?",
   keepFloat: 'Yes',
   changeFloat: 'Change',
   floatSet: 'The float is {{amount}}',

@@ -40,5 +40,5 @@ export default {
     'The name, contact, birth month and points of {{name}} will be erased from the server and every register. The sales stay. This cannot be undone.',
   erased: 'Personal details erased',
   erasedHelp: 'The sales remain, without a name.',
-  errors: { customer_erased: 'This customer’s details have been erased.' },
+  errors: { customer_erased: "This customer's details have been erased." },
 };

@@ -7,7 +7,7 @@ export default StyleSheet.create({
     width: '100%',
     maxWidth: 380,
     gap: 2,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.xl,
     backgroundColor: colors.white,
     borderWidth: 1,
@@ -27,6 +27,6 @@ export default StyleSheet.create({
     borderColor: colors.text,
   },
   rule: { marginVertical: space.sm, borderTopWidth: 1, borderColor: colors.border },
-  cut: { marginVertical: space.lg, marginHorizontal: -space.lg, borderStyle: 'dashed' },
+  cut: { marginVertical: space.lg, marginHorizontal: -space.md, borderStyle: 'dashed' },
   space: { height: space.md },
 });

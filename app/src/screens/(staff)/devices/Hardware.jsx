@@ -11,7 +11,7 @@ import { toast } from '../../../platform';
 import { client, useCan, useSession } from '../../../stores';
 import ReaderTestSheet from './ReaderTestSheet';
 
-const PRACTICE_ATTEMPT = { type: 'charge', amount: 0, status: 'asking' };
+const PRACTICE_ATTEMPT = { type: 'charge', amount: 1000, status: 'practice' };
 
 export default function Hardware() {
   const { t } = useTranslation();

@@ -12,16 +12,13 @@ function Figure({ label, ...money }) {
 
 export default function CountFigures({ expected, counted }) {
   const { t } = useTranslation();
+  // Before anything is counted, the whole drawer would read as missing.
+  const variance = counted > 0 ? counted - expected : null;
   return (
     <Row wrap justify="space-between">
       <Figure label={t('cash.expected')} amount={expected} />
       <Figure label={t('cash.counted')} amount={counted} />
-      <Figure
-        label={t('cash.variance')}
-        amount={counted - expected}
-        signed
-        color={counted === expected ? 'success' : 'danger'}
-      />
+      <Figure label={t('cash.variance')} amount={variance} signed color={variance ? 'danger' : 'success'} />
     </Row>
   );
 }
