@@ -1,29 +1,35 @@
+import { keyBy, sortBy } from 'es-toolkit';
 import { forKeys, insertRows, upsertRows } from '../../database/bulk.js';
+import { aliasesOf } from './products.js';
 
 const BLANK_MOVE = { employeeId: null, note: null, unitPrice: null, rateBp: null, amount: null };
 const SEEN_BY_A_COUNT = new Set(['sale', 'return', 'in', 'out']);
 
-const levelKey = ({ storeId, productId }) => `${storeId} ${productId}`;
+export const levelKey = ({ storeId, productId }) => `${storeId} ${productId}`;
 
 /** A move that happened before a confirmed count is already in that count, so when it arrives late it is offset. */
 async function offsetsForCounts(trx, locks, moves) {
   const late = moves.filter(
-    (move) => SEEN_BY_A_COUNT.has(move.reason) && move.at < (locks.get(move.storeId).countedAt ?? -Infinity),
+    (move) => SEEN_BY_A_COUNT.has(move.reason) && move.at <= (locks.get(move.storeId).countedAt ?? -Infinity),
   );
-  const levels = await forKeys(
+  const aliases = await aliasesOf(
+    trx,
     late.map((move) => move.productId),
-    (productIds) =>
-      trx
-        .selectFrom('stockLevels')
-        .select(['storeId', 'productId', 'countedAt', 'stocktakeId'])
-        .where('storeId', 'in', [...new Set(late.map((move) => move.storeId))])
-        .where('productId', 'in', productIds)
-        .where('countedAt', 'is not', null),
   );
-  const counts = new Map(levels.map((level) => [levelKey(level), level]));
+  const levels = await forKeys([...aliases.keys()], (productIds) =>
+    trx
+      .selectFrom('stockLevels')
+      .select(['storeId', 'productId', 'countedAt', 'stocktakeId'])
+      .where('storeId', 'in', [...new Set(late.map((move) => move.storeId))])
+      .where('productId', 'in', productIds)
+      .where('countedAt', 'is not', null),
+  );
+  const latestCounts = keyBy(sortBy(levels, ['countedAt']), ({ storeId, productId }) =>
+    levelKey({ storeId, productId: aliases.get(productId) }),
+  );
   return late.flatMap(({ storeId, productId, delta, at }) => {
-    const count = counts.get(levelKey({ storeId, productId }));
-    return at < count?.countedAt
+    const count = latestCounts[levelKey({ storeId, productId })];
+    return at <= count?.countedAt
       ? [{ storeId, productId, delta: -delta, reason: 'stocktake', refId: count.stocktakeId, at: count.countedAt }]
       : [];
   });
@@ -52,3 +58,6 @@ export async function applyMoves(trx, locks, moves, nowMs) {
     seq: 'replace',
   });
 }
+
+/** When queued work happened. A clock that runs ahead cannot date it in the future. */
+export const happenedAt = (instant, nowMs) => (instant ? Math.min(Date.parse(instant), nowMs) : nowMs);
