@@ -1,29 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, List, ListRow, SearchField, Text } from '../../components';
-import { client, useDebounced, useLocalQuery, useStore } from '../../stores';
+import { client, useLocalQuery, useStore } from '../../stores';
 
 const PAGE_SIZE = 50;
 
 /** The search field and its results, from the device's own copy. */
 export default function CustomerSearch({ onPick, autoFocus, flat }) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [words, setWords] = useState('');
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const words = useDebounced(typed);
   const isComplete = useStore(client.copy.store, (copy) => copy.customers.complete);
   const found = useLocalQuery(['customers', words, limit], () => client.customers.search(words, limit), {
     feeds: ['customers'],
   });
 
   function search(text) {
-    setTyped(text);
+    setWords(text);
     setLimit(PAGE_SIZE);
   }
 
   return (
     <>
-      <SearchField label={t('customers.search')} value={typed} onChange={search} autoFocus={autoFocus} />
+      <SearchField label={t('customers.search')} value={words} onChange={search} autoFocus={autoFocus} />
       {!isComplete && <Banner tone="pending" message={t('customers.incomplete')} />}
       <List
         query={found}
