@@ -57,3 +57,26 @@ export const STEP_SCHEMAS = {
   receive: z.object({ id: field.id, lines: movedLines, final: z.boolean().default(false), ...field.queuedBy }),
   cancel: z.object({ id: field.id.optional(), ...field.queuedBy }),
 };
+
+/** The form's draft as a request `{path, schema, body}`. A distribution sends the same lines to each store. */
+export function requestFor({ id, kind, fromStoreId, toStoreId, toStoreIds, supplier, note, lines: drafted }) {
+  const lines = drafted.map(({ productId, qty }) => ({ productId, qty }));
+  if (kind !== 'distribution') {
+    const body = { id, type: kind, fromStoreId, toStoreId, supplier, note, lines };
+    return { path: '/instructions', schema: instructionSchema, body };
+  }
+  const targets = toStoreIds.map((storeId) => ({ toStoreId: storeId, lines }));
+  return { path: '/instructions/distribute', schema: distributionSchema, body: { id, fromStoreId, note, targets } };
+}
+
+const DRAFT_FIELDS = { targets: 'toStoreIds' };
+
+/** The form is checked by the rules of the request that it will make. */
+export const draftSchema = z.looseObject({}).superRefine((draft, context) => {
+  const { schema, body } = requestFor(draft);
+  const { error } = schema.safeParse(body, { error: () => '', reportInput: true });
+  for (const issue of error?.issues ?? []) {
+    const name = issue.path.includes('lines') ? 'lines' : issue.path[0];
+    context.addIssue({ ...issue, path: [DRAFT_FIELDS[name] ?? name] });
+  }
+});

@@ -18,7 +18,9 @@ export const adjustmentSchema = z.object({
 /** A person must say why. Other programs may leave the note out. */
 export const adjustmentFormSchema = z.object({ direction: z.literal([1, -1]), qty: field.quantity, note: field.name });
 
-export const countedQty = z.int().min(0).max(LIMITS.yen);
+const countedQty = z.int().min(0).max(LIMITS.yen);
+
+export const recountSchema = z.object({ qty: countedQty });
 
 export const stocktakeSchema = z.object({
   id: field.id.optional(),

@@ -1,1 +1,39 @@
-export default {};
+export default {
+  title: 'Stocktake',
+  empty: 'There has been no stocktake yet.',
+  statuses: {
+    open: 'Counting',
+    confirmed: 'Confirmed',
+    cancelled: 'Abandoned',
+  },
+  start: 'Start a stocktake',
+  startCounting: 'Start counting',
+  name: 'Name (optional)',
+  startHelp: 'Other devices in this store can join from the list. Selling can go on meanwhile.',
+  startOffline: 'Starting needs a connection. You can carry on with an open one.',
+  count: 'Count',
+  scanHelp: 'Scan each item. For a product that is all gone, set its quantity to 0.',
+  send: 'Send these counts',
+  noCounts: 'No counts have arrived yet.',
+  products: 'Products',
+  short: 'Short',
+  over: 'Over',
+  book: 'Book',
+  counted: 'Counted',
+  superseded: 'A later count stands',
+  recount: 'Recount',
+  recountHelp: 'Enter all that the store has now. It replaces every device’s count.',
+  reviewOffline: 'You can count offline. Reviewing and confirming need a connection.',
+  waitingHere: 'This device has counts that are not sent. Open Count and send them.',
+  confirm: 'Confirm stocktake',
+  confirmQuestion_one:
+    'This corrects the stock of {{count, number}} product, and cannot be undone. Uncounted products stay as they are. Has every device sent its counts?',
+  confirmQuestion_other:
+    'This corrects the stock of {{count, number}} products, and cannot be undone. Uncounted products stay as they are. Has every device sent its counts?',
+  cancel: 'Abandon',
+  cancelQuestion: 'This ends the stocktake and changes no stock.',
+  errors: {
+    stocktake_closed: 'This stocktake has ended, and takes no more counts.',
+    counts_changed: 'More counts have arrived. Review them, then try again.',
+  },
+};

@@ -1,1 +1,37 @@
-export default {};
+export default {
+  title: '棚卸',
+  empty: '棚卸の記録はまだありません。',
+  statuses: {
+    open: '実施中',
+    confirmed: '確定済み',
+    cancelled: '中止',
+  },
+  start: '棚卸を開始',
+  startCounting: '数え始める',
+  name: '名前（任意）',
+  startHelp: 'この店舗のほかの端末も一覧から参加できます。棚卸中も販売を続けられます。',
+  startOffline: '開始には接続が必要です。実施中の棚卸は続けられます。',
+  count: '数える',
+  scanHelp: '商品をスキャンしてください。在庫がない商品は、数量を0にします。',
+  send: '数えた分を送信',
+  noCounts: '数えた商品はまだ届いていません。',
+  products: '品目',
+  short: '不足',
+  over: '過剰',
+  book: '帳簿',
+  counted: '実数',
+  superseded: 'より新しい棚卸を優先',
+  recount: '数え直し',
+  recountHelp: '今の店内の総数を入力します。すべての端末の数を置き換えます。',
+  reviewOffline: 'オフライン中も数えられます。差異の確認と確定には接続が必要です。',
+  waitingHere: 'この端末に未送信の数があります。「数える」を開いて送信してください。',
+  confirm: '棚卸を確定',
+  confirmQuestion_other:
+    '{{count, number}}品目の在庫を修正します。元には戻せません。数えていない商品は変わりません。すべての端末で送信は済んでいますか？',
+  cancel: '棚卸を中止',
+  cancelQuestion: '在庫を変更せずに、この棚卸を終了します。',
+  errors: {
+    stocktake_closed: 'この棚卸は終了しているため、数を追加できません。',
+    counts_changed: '新しい数が届きました。確認してから、もう一度お試しください。',
+  },
+};

@@ -14,7 +14,7 @@ const instantOrNull = (atMs) => (atMs ? toInstant(atMs) : null);
 export const sumPending = (rows = []) => mapValues(NOTHING_PENDING, (_, kind) => sumBy(rows, (row) => row[kind]));
 
 /** Gives `syncedAt(storeId)`: when any of that store's registers was last heard from. */
-export async function lastSyncs(db, storeIds) {
+async function lastSyncs(db, storeIds) {
   const rows = await withinStores(db.selectFrom('registerStates'), storeIds)
     .select((eb) => ['storeId', eb.fn.max('lastSeenAt').as('lastSeenAt')])
     .groupBy('storeId')

@@ -1,6 +1,5 @@
 import { forKeys } from '../../database/bulk.js';
 import feed from './feed.js';
-import { lastSyncs } from './lookUp.js';
 
 const ROWS_PER_PULL = 5000;
 
@@ -14,7 +13,6 @@ export async function changesInStores({ db }, cursors) {
     (storeIds) => db.selectFrom('storeCounters').select(['storeId', 'seq']).where('storeId', 'in', storeIds),
   );
   const latestSeqs = new Map(counters.map(({ storeId, seq }) => [storeId, seq]));
-  const syncedAt = await lastSyncs(db, null);
   const stores = [];
   let room = ROWS_PER_PULL;
   for (const { storeId, ...cursor } of cursors) {
@@ -27,7 +25,6 @@ export async function changesInStores({ db }, cursors) {
       levels: rows.map(({ id, qty }) => [id, qty]),
       cursor: more ? { seq: rows.at(-1).seq, id: rows.at(-1).id } : { seq },
       more,
-      syncedAt: syncedAt(storeId),
     });
     if (more) break;
   }
