@@ -2,7 +2,11 @@ import { classifyCode, normaliseCode } from '@pos/domain/codes';
 import { likePatterns, searchText } from '@pos/domain/searchText';
 import Fuse from 'fuse.js';
 
-const MOST_CANDIDATES = 200;
+const MOST_CANDIDATES = 60;
+const LAST_CHARACTER = '\u{10FFFF}';
+
+const onSaleWhere = (conditions) =>
+  `select rowid from products indexed by names where ${conditions} status in ('active', 'provisional') limit ${MOST_CANDIDATES}`;
 
 const TABLES = {
   products: '(id text primary key, status text, deptId text, price integer, search text, doc text)',
@@ -37,7 +41,8 @@ export async function openCatalogue({ sql, copy, masters }) {
 
   await copy.follow('products', {
     tables: TABLES,
-    indexes: ["provisional on products (id) where status = 'provisional'"],
+    // A search reads only the `names` index, which is a fraction of the table.
+    indexes: ["provisional on products (id) where status = 'provisional'", 'names on products (search, status)'],
     apply: store,
   });
 
@@ -59,6 +64,17 @@ export async function openCatalogue({ sql, copy, masters }) {
     const named = await load(ids);
     const survivors = await load([...named.values()].flatMap((product) => product.mergedInto ?? []));
     return new Map([...named].map(([id, product]) => [id, survivors.get(product.mergedInto) ?? product]));
+  }
+
+  /** Names that begin with the query are read first, so that a common word cannot crowd out the exact name. */
+  function byName(query) {
+    const start = searchText(query);
+    const patterns = likePatterns(query);
+    const words = patterns.map(() => "search like ? escape '!' and").join(' ');
+    return select(
+      `where rowid in (${onSaleWhere('search >= ? and search < ? and')}) or rowid in (${onSaleWhere(words)})`,
+      [start, start + LAST_CHARACTER, ...patterns],
+    );
   }
 
   return {
@@ -85,12 +101,7 @@ export async function openCatalogue({ sql, copy, masters }) {
 
     /** Products on sale whose names hold every word of the query, best first. A code finds its product too. */
     async search(query, limit = 50) {
-      const patterns = likePatterns(query);
-      const words = patterns.map(() => "and search like ? escape '!'").join(' ');
-      const [coded, named] = await Promise.all([
-        byCode(normaliseCode(query)),
-        select(`where status in ('active', 'provisional') ${words} limit ${MOST_CANDIDATES}`, patterns),
-      ]);
+      const [coded, named] = await Promise.all([byCode(normaliseCode(query)), byName(query)]);
       const fuse = new Fuse(named, { keys: [{ name: 'name', getFn: ({ name }) => searchText(name) }], threshold: 1 });
       const ranked = new Set([...fuse.search(searchText(query)).map(({ item }) => item), ...named]);
       return [coded, ...[...ranked].filter(({ id }) => id !== coded?.id)].filter(Boolean).slice(0, limit);

@@ -29,7 +29,7 @@ function Marks({ line }) {
   );
 }
 
-function CartLine({ line, isNewest, isWide }) {
+function CartLine({ line, isWide }) {
   const { t } = useTranslation();
   const { key, name, qty } = line;
 
@@ -77,7 +77,7 @@ function CartLine({ line, isNewest, isWide }) {
   );
 
   return (
-    <View role="group" aria-label={name} style={[styles.line, isNewest && styles.newestLine]}>
+    <View role="group" aria-label={name}>
       <View style={styles.lineRow}>
         {goods}
         {isWide && stepper}

@@ -23,6 +23,7 @@ export default StyleSheet.create({
     backgroundColor: colors.onGradient,
   },
 
+  lines: { flex: 1 },
   line: {
     paddingVertical: space.sm,
     paddingLeft: space.md,
