@@ -20,7 +20,9 @@ function Rows({ owner, path, label, hint, addLabel, blank, renderRow, renderNote
         {rows.map((row, index) => (
           <Column key={index} gap="sm">
             <Row align="flex-end">
-              {renderRow(binder(row, index), index + 1)}
+              <Row grow align="flex-start">
+                {renderRow(binder(row, index), index + 1)}
+              </Row>
               <IconButton
                 variant="soft"
                 icon="trash-outline"

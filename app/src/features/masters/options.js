@@ -29,8 +29,15 @@ export function areasOf(stores) {
 
 const MOST_NAMED = 3;
 
+/** Some stores in a few words: as their area when they are the whole of it, or else by the first names. */
 export function storeNames(stores, storeIds) {
-  const names = storeIds.slice(0, MOST_NAMED).map((id) => byId(stores, id)?.name);
+  const wanted = new Set(storeIds);
+  const chosen = stores.filter(({ id }) => wanted.has(id));
+  const area = chosen.length > 1 && chosen[0].area;
+  if (area && stores.every((store) => wanted.has(store.id) === (store.area === area))) {
+    return t('masters.wholeArea', { area, number: chosen.length });
+  }
+  const names = chosen.slice(0, MOST_NAMED).map(({ name }) => name);
   const named = names.join(t('common.listSeparator'));
-  return storeIds.length > MOST_NAMED ? t('masters.andMore', { named, more: storeIds.length - MOST_NAMED }) : named;
+  return chosen.length > MOST_NAMED ? t('masters.andMore', { named, more: chosen.length - MOST_NAMED }) : named;
 }

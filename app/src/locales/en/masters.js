@@ -2,6 +2,7 @@ export default {
   title: 'Masters',
   taxRate: 'Tax rate',
   andMore: '{{named}} and {{more}} more',
+  wholeArea: '{{area}} ({{number}} stores)',
   removeRow: 'Remove row {{number}}',
   groups: { stores: 'Stores and staff', goods: 'Products and tax', organisation: 'Organisation' },
   active: 'In use',

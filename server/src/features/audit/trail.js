@@ -10,13 +10,14 @@ export function changesBetween(before = {}, after) {
 
 /** Entries are `{subject, subjectId, label, storeId?, changes}`. One that changes nothing is left out. */
 export function writeAudit(trx, { now }, actor, entries) {
+  const at = now();
   const rows = entries
     .filter(({ changes }) => Object.keys(changes).length > 0)
     .map(({ storeId = null, changes, ...entry }) => ({
       ...entry,
       storeId,
       id: newId(),
-      at: now(),
+      at,
       employeeId: actor.employeeId ?? null,
       changes: JSON.stringify(changes),
     }));

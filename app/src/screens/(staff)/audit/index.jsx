@@ -1,16 +1,25 @@
-import { LIMITS } from '@pos/domain/limits';
+import { groupBy } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, List, ListRow, Row, Screen, Text } from '../../../components';
-import { byId } from '../../../features/masters/options';
+import { storeNames } from '../../../features/masters/options';
+import { useRoles } from '../../../features/masters/useRoles';
 import { formatDateTime } from '../../../locales';
-import { useApiList, useCan, useMasters, useSession } from '../../../stores';
+import { useApiList, useMasters, useSession } from '../../../stores';
 import { describeChanges } from './describe';
 import EntrySheet from './EntrySheet';
 import Filters, { SUBJECT_ICONS } from './Filters';
 
 const LINES_IN_A_ROW = 3;
+
+/** A price set for an area leaves an entry in each of its stores, and reads as one. */
+function acrossStores(entries) {
+  const alike = groupBy(entries, ({ at, employeeId, subjectId, changes }) =>
+    JSON.stringify([at, employeeId, subjectId, changes]),
+  );
+  return Object.values(alike).map((same) => ({ ...same[0], storeIds: same.map((entry) => entry.storeId) }));
+}
 
 export default function Audit() {
   const { t } = useTranslation();
@@ -19,14 +28,12 @@ export default function Audit() {
   const [opened, setOpened] = useState(null);
   const { isChain } = useSession();
   const entries = useApiList('/audit', filters);
-  const seesRoles = useCan(['roles.edit', 'employees.edit']);
-  const roles = useApiList('/masters/roles', { limit: LIMITS.rowsPerPage }, { enabled: seesRoles }).items;
-  const masters = { ...useMasters(), roles };
+  const masters = { ...useMasters(), ...useRoles() };
   const filterCount = Object.values(filters).filter(Boolean).length;
 
   function inWords(entry) {
     const subject = t(`audit.subjects.${entry.subject}`, { defaultValue: entry.subject });
-    const place = isChain && byId(masters.stores, entry.storeId)?.name;
+    const place = isChain && storeNames(masters.stores, entry.storeIds);
     return {
       ...entry,
       title: entry.label === entry.subjectId ? subject : t('audit.titled', { subject, label: entry.label }),
@@ -78,6 +85,7 @@ export default function Audit() {
       </Row>
       <List
         query={entries}
+        items={acrossStores(entries.items)}
         renderItem={renderRow}
         empty={filterCount > 0 ? { icon: 'search-outline' } : { icon: 'footsteps-outline', message: t('audit.empty') }}
       />

@@ -26,13 +26,14 @@ function Fields({ form, master }) {
   );
 }
 
-function row({ id, storeId, kind, enrolledAt, lastSeenAt, unsent }, { stores, device, isChain }) {
+function row({ id, name, storeId, kind, enrolledAt, lastSeenAt, unsent }, { stores, device, isChain }) {
   const standing = lastSeenAt
     ? t('masters.devices.seen', { when: formatAgo(lastSeenAt) })
     : t('masters.devices.enrolled');
   return {
     icon: kind === 'office' ? 'desktop' : 'tablet-portrait',
-    subtitle: [isChain && byId(stores, storeId)?.name, t(`masters.devices.kinds.${kind}`)].filter(Boolean).join(' · '),
+    title: [isChain && byId(stores, storeId)?.name, name].filter(Boolean).join(' '),
+    subtitle: kind === 'office' && t('masters.devices.kinds.office'),
     badges: (
       <>
         {enrolledAt ? (

@@ -3,9 +3,10 @@ import { employeeSchema } from '@pos/domain/masterSchemas';
 import { z } from 'zod';
 import { CodeField, FormField, Select, Toggle, useFormValues } from '../../../../components';
 import { byId, optionsOf, storeNames } from '../../../../features/masters/options';
+import { useRoles } from '../../../../features/masters/useRoles';
 import StorePicker from '../../../../features/stores/StorePicker';
 import { t } from '../../../../locales';
-import { holdsAllOf, useRoles } from './roles';
+import { holdsAllOf } from './roles';
 
 const roams = ({ allStores, roleId }, roles) => allStores || byId(roles, roleId)?.permissions.includes('stores.all');
 
@@ -49,10 +50,11 @@ function Fields({ form, master, context: { roles, can, employee, isChain } }) {
   );
 }
 
-function form({ storeId, store, roles }, master) {
+function form({ storeId, store, roles, isChain }, master) {
   const keptWhenEmpty = z.preprocess((typed) => typed || undefined, field.pin.optional());
   const schema = employeeSchema
     .extend({ pin: master ? keptWhenEmpty : field.pin })
+    .overwrite((values) => (isChain ? values : { ...values, storeIds: [store.id] }))
     .refine((values) => values.storeIds.length > 0 || roams(values, roles), {
       path: ['storeIds'],
       error: 'chooseStore',

@@ -1,12 +1,11 @@
-import { LIMITS } from '@pos/domain/limits';
 import { roleSchema } from '@pos/domain/masterSchemas';
 import { PERMISSIONS } from '@pos/domain/permissions';
 import { groupBy, xor } from 'es-toolkit';
 import { Fragment } from 'react';
 import { Banner, Checkbox, Column, Field, FormField, Select, StatusBadge } from '../../../../components';
 import { byId, optionsOf } from '../../../../features/masters/options';
+import { useRoles } from '../../../../features/masters/useRoles';
 import { t } from '../../../../locales';
-import { useApiList } from '../../../../stores';
 import Section from '../Section';
 
 /** By the word before a permission's dot. Any other is management's. */
@@ -21,10 +20,6 @@ const groupOf = (permission) =>
   Object.keys(GROUPS).find((group) => GROUPS[group].includes(permission.split('.')[0])) ?? 'management';
 
 export const holdsAllOf = (role, can) => role.permissions.every((permission) => can(permission));
-
-export const useRoles = () => ({
-  roles: useApiList('/masters/roles', { limit: LIMITS.rowsPerPage }, { topics: ['masters'] }).items,
-});
 
 function Permissions({ offered, value, onChange, error }) {
   return (

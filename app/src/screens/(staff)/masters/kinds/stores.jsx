@@ -12,7 +12,7 @@ const HOURS = range(24).map((hour) => ({ value: hour, label: `${hour}:00` }));
 
 function Fields({ form, master, context: { stores, isChain } }) {
   const field = (name, props) => <FormField form={form} name={name} label={t(`masters.stores.${name}`)} {...props} />;
-  const areas = areasOf(stores).map(({ value, label }) => ({ value, label }));
+  const areas = areasOf(stores);
   return (
     <>
       <Row align="flex-start" gap="md">
@@ -20,7 +20,8 @@ function Fields({ form, master, context: { stores, isChain } }) {
         {field('code', { grow: true })}
       </Row>
       {isChain && field('area', { placeholder: t('common.optional') })}
-      {areas.length > 0 &&
+      {isChain &&
+        areas.length > 0 &&
         field('area', { as: Pills, filter: true, label: t('masters.stores.knownAreas'), options: areas })}
       {!master && field('registerName')}
       {field('taxMode', { as: Pills, options: choicesOf('masters.stores.taxModes', ['inclusive', 'exclusive']) })}
