@@ -17,7 +17,7 @@ export function makerPrefixes(code) {
 /** A receipt must say what was sold, so the name that needs no typing starts with the department's. */
 export function defaultName(departmentName, code) {
   const head = Array.from(departmentName).slice(0, NAMED_CHARACTERS).join('');
-  return `${head} ${Array.from(code).slice(-NAMED_DIGITS).join('')}`;
+  return `${head} ${/^\d{8,}$/.test(code) ? code.slice(-NAMED_DIGITS) : code}`;
 }
 
 /** `usual` is a department's `{low, high}` prices, or null while it has too few products to tell. */

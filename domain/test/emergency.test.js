@@ -12,6 +12,7 @@ test('only a maker’s valid code has maker prefixes', () => {
 
 test('the default name is always one that can be saved', () => {
   assert.equal(defaultName('食品', '4901234567894'), '食品 7894');
+  assert.equal(defaultName('食品', 'A-100'), '食品 A-100');
   assert.ok(termsSchema.shape.name.safeParse(defaultName('𠮷'.repeat(100), '𠮷A𠮷A𠮷')).success);
 });
 

@@ -21,5 +21,5 @@ export default function CorrectProvisionalButton({ productId, onCorrected }) {
     if (await correctProduct(product)) onCorrected?.();
   }
 
-  return <Button variant="secondary" icon="create-outline" label={t('emergency.correct')} onPress={open} />;
+  return <Button variant="ghost" icon="create-outline" label={t('emergency.correctLine')} onPress={open} />;
 }

@@ -10,14 +10,16 @@ import { obtainApproval, standsByPrice } from './checks';
 export function useTermsForm(initial, save, isRoutine = () => false) {
   const [defaultValues] = useState(initial);
   const acceptedPrice = useRef(initial.price);
-  return useForm({
+  const form = useForm({
     schema: termsSchema,
     defaultValues,
     async onSubmit(terms) {
-      if (terms.price !== acceptedPrice.current && !(await standsByPrice(terms))) return;
+      if (terms.price !== acceptedPrice.current && !(await standsByPrice(terms)))
+        return form.setFieldValue('price', null);
       acceptedPrice.current = terms.price;
       const approval = isRoutine(terms) ? {} : await obtainApproval(terms);
       if (approval) await save(terms, approval);
     },
   });
+  return form;
 }

@@ -36,6 +36,7 @@ export default {
   rescan: 'Scan again',
   registerAnyway: 'Register this code anyway',
   correct: 'Correct provisional product',
+  correctLine: 'Edit',
   saveCorrection: 'Save correction',
   correctionNote: 'Receipts already issued do not change.',
   corrected: 'Provisional product corrected',

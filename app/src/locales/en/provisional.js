@@ -21,7 +21,7 @@ export default {
   approvedBy: 'approved by {{name}}',
   use: 'Use',
   details: 'Final details',
-  complete: 'Complete, next',
+  complete: 'Complete & next',
   completed: '“{{name}}” is complete',
   retire: 'Retire',
   retireTitle: 'Retire “{{name}}”?',

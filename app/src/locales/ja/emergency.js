@@ -36,6 +36,7 @@ export default {
   rescan: '読み取り直す',
   registerAnyway: 'このコードのまま登録する',
   correct: '仮登録の内容を訂正',
+  correctLine: '訂正',
   saveCorrection: '訂正する',
   correctionNote: 'お会計済みのレシートは変わりません。',
   corrected: '仮登録の内容を訂正しました',

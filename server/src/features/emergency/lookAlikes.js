@@ -8,7 +8,7 @@ import { fromRow } from '../products/rows.js';
 
 const PER_CLUE = 40;
 const MOST_PAIRS = 10;
-const MOST_SHOWN = 8;
+const MOST_SHOWN = 5;
 
 const holders = (db) => db.selectFrom('productCodes').select('productId as id');
 const onSale = (db) => db.selectFrom('products').select('id').where('status', 'in', ['active', 'provisional']);

@@ -13,7 +13,9 @@ export function presentEntry({ directory }, { codes, createdAt, registeredAt, pr
     codes: allCodes,
     code: allCodes[0] ?? null,
     registeredAt: toInstant(registeredAt),
-    sales: sales.map(({ productId, ...sale }) => ({ ...sale, storeName: storeName(sale.storeId) })),
+    sales: sales
+      .toSorted((a, b) => b.takings - a.takings)
+      .map(({ productId, ...sale }) => ({ ...sale, storeName: storeName(sale.storeId) })),
     proposals: proposals.map(({ productId, ...proposal }) => ({
       ...proposal,
       at: toInstant(proposal.at),

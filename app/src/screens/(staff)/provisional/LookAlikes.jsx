@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, ListRow, Money, QueryState, StatusBadge, Text } from '../../../components';
+import { Button, Card, Column, ListRow, Money, QueryState, Text } from '../../../components';
 import { ProvisionalBadge } from '../../../features/emergency';
 import { pickProduct } from '../../../features/products/ProductPicker';
 import { useApiQuery } from '../../../stores';
@@ -14,14 +14,7 @@ export default function LookAlikes({ id, onChoose }) {
     if (product) onChoose(product);
   }
 
-  const badgesOf = ({ reasons, status }) => (
-    <>
-      {reasons.map((reason) => (
-        <StatusBadge key={reason} tone="info" icon="checkmark" label={t(`provisional.reasons.${reason}`)} />
-      ))}
-      {status === 'provisional' && <ProvisionalBadge />}
-    </>
-  );
+  const reasonsOf = ({ reasons }) => reasons.map((reason) => t(`provisional.reasons.${reason}`)).join(' · ');
 
   return (
     <Card flush icon="git-merge" title={t('provisional.lookAlikes')}>
@@ -33,10 +26,14 @@ export default function LookAlikes({ id, onChoose }) {
               key={product.id}
               title={product.name}
               subtitle={product.code}
-              badges={badgesOf(product)}
+              badges={product.status === 'provisional' && <ProvisionalBadge />}
               trailing={<Money amount={product.price} />}
               onPress={() => onChoose(product)}
-            />
+            >
+              <Text variant="label" color="action">
+                {reasonsOf(product)}
+              </Text>
+            </ListRow>
           ))
         }
       </QueryState>

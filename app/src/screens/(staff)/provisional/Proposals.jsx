@@ -6,7 +6,7 @@ function Proposal({ proposal, disagrees, onUse }) {
   const { t } = useTranslation();
   const { name, price, kind, replaced, storeName, deviceName, employeeName, approverName } = proposal;
   const approval = approverName && t('provisional.approvedBy', { name: approverName });
-  const origin = [formatDateTime(proposal.at), deviceName, employeeName, approval].filter(Boolean).join(' · ');
+  const origin = `${formatDateTime(proposal.at)}\n${[deviceName, employeeName, approval].filter(Boolean).join(' · ')}`;
   const badges = (
     <>
       <StatusBadge
@@ -23,7 +23,8 @@ function Proposal({ proposal, disagrees, onUse }) {
   return (
     <ListRow
       flat
-      title={`${storeName} · ${name}`}
+      title={storeName}
+      subtitle={name}
       badges={badges}
       trailing={<Money amount={price} variant="heading" color={color} />}
     >

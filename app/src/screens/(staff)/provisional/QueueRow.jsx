@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Column, ListRow, Money, Row, Text } from '../../../components';
+import { Column, ListRow, Money, Row, StatusBadge, Text } from '../../../components';
 import { formatAgo } from '../../../locales';
 import Disagreements, { hasDisagreement } from './Disagreements';
 
@@ -9,7 +9,6 @@ export default function QueueRow({ entry, onPress }) {
   const { t } = useTranslation();
   const { name, code, registeredAt, storeIds, disagrees } = entry;
   const proposals = entry.proposals.filter(({ replaced }) => !replaced);
-  const isDisputed = hasDisagreement(entry);
   const figures = (
     <Column gap="none" align="flex-end">
       <Money amount={entry.takings} variant="heading" color="success" />
@@ -20,13 +19,19 @@ export default function QueueRow({ entry, onPress }) {
   return (
     <ListRow
       title={name}
-      subtitle={[code, t('provisional.stores', { count: storeIds.length }), formatAgo(registeredAt)].join(' · ')}
-      stripe={isDisputed && 'pending'}
-      badges={isDisputed && <Disagreements entry={entry} />}
+      subtitle={code}
+      stripe={hasDisagreement(entry) && 'pending'}
       trailing={figures}
       onPress={onPress}
     >
       <Column gap="xs">
+        <Row wrap gap="xs">
+          <StatusBadge
+            icon="time"
+            label={`${formatAgo(registeredAt)} · ${t('provisional.stores', { count: storeIds.length })}`}
+          />
+          <Disagreements entry={entry} />
+        </Row>
         {proposals.slice(0, PROPOSALS_SHOWN).map(({ id, storeName, deptName, ratePct, price }) => (
           <Row key={id} gap="md">
             <Text variant="caption" numberOfLines={1} grow>
