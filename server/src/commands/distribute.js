@@ -3,6 +3,8 @@ import { withData } from './data.js';
 
 // Keyed by store, but read and written with the catalogue.
 const CATALOGUE_TABLES = ['storePrices'];
+// Folded about once a second, which would be slow on every node at once.
+const COORDINATOR_TABLES = ['totalChunks', 'totalKeys'];
 
 /** Each of our tables as `{name, byStore}`. Those with the store in their key are spread, and the rest are copied. */
 export async function planDistribution(db) {
@@ -14,7 +16,9 @@ export async function planDistribution(db) {
     where indisprimary and relname not like 'kysely%'
       and relnamespace = (select oid from pg_namespace where nspname = current_schema())
     group by relname order by relname`.execute(db);
-  return rows.map(({ name, hasStoreKey }) => ({ name, byStore: hasStoreKey && !CATALOGUE_TABLES.includes(name) }));
+  return rows
+    .filter(({ name }) => !COORDINATOR_TABLES.includes(name))
+    .map(({ name, hasStoreKey }) => ({ name, byStore: hasStoreKey && !CATALOGUE_TABLES.includes(name) }));
 }
 
 const finds = async (db, query) => (await query.execute(db)).rows.length > 0;
