@@ -30,7 +30,7 @@ test('a cashier sees neither the cost nor other stores, even after head office u
   await till.lookUp(tea);
   await till.seesQuantity('stock.onHand', 20);
   for (const hidden of ['7,319', b.name, 'stock.otherStores']) await till.seesNo(hidden);
-  await till.open(`/products/${tea.id}`);
+  await till.page.goto(`/products/${tea.id}`);
   await till.sees(tea.name);
   await till.seesNo('7,319');
 });
@@ -78,8 +78,13 @@ test('head office issues 5, one store ships them, the other receives 4, and the 
 
 test('a delivery is scanned across a restart and received offline, in part', async (t) => {
   const { a, tea, open, admin, stockOf } = await openTwoStores(t);
-  const { id } = await admin.post('/instructions', { type: 'order', toStoreId: a.id, lines: linesOf([tea, 6]) });
-  const phone = await open({ role: 'manager', size: 'phone', at: `/instructions/${id}` });
+  const { id, slipNo } = await admin.post('/instructions', {
+    type: 'order',
+    toStoreId: a.id,
+    lines: linesOf([tea, 6]),
+  });
+  const phone = await open({ role: 'manager', size: 'phone', at: '/instructions' });
+  await phone.text(slipNo).click();
   await phone.check('receive', ...times(2, tea.code));
   await phone.sees(/^2 \/ 6$/);
   await phone.page.reload();

@@ -125,3 +125,15 @@ test('a backdated count is compared with the book of its own moment', async (t) 
   await a.manager.post('/stocktakes', { counts: { [tea.id]: 18 }, at: instant(1), status: 'confirmed' });
   assert.equal(await level(), 15);
 });
+
+test('a queued count that arrives after the confirmation is reported, and changes no stock', async (t) => {
+  const { a, tea, open, confirm, level } = await startCounting(t);
+  const stocktake = await open({ [tea.id]: 18 });
+  await confirm(stocktake);
+  for (const id of ['first', 'first', 'second']) {
+    const body = { id, lines: [{ productId: tea.id, qty: 2 }], employeeId: a.manager.id, offline: true };
+    await a.register.post(`/stocktakes/${stocktake.id}/counts`, body);
+  }
+  const { lateCounts, counts } = await a.manager.get(`/stocktakes/${stocktake.id}`);
+  assert.deepEqual([lateCounts, counts[tea.id], await level()], [2, 18, 18]);
+});

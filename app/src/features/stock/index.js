@@ -5,3 +5,4 @@ export { default as Quantity } from './Quantity';
 export { openSlip } from './openSlip';
 export { useStoreName } from './useStoreName';
 export { useTally } from './useTally';
+export { useSlip } from './useSlip';

@@ -26,14 +26,14 @@ export default {
   },
   steps: {
     issue: 'Issued',
-    ship: 'Shipping',
-    receive: 'Receiving',
+    ship: 'Shipment',
+    receive: 'Receipt',
     cancel: 'Cancelled',
   },
   columns: {
     asked: 'Asked',
     ship: 'Sent',
-    receive: 'Got',
+    receive: 'Found',
   },
   start: {
     ship: 'Ship',

@@ -15,7 +15,7 @@ export default {
   scanHelp: 'Scan each item. For a product that is all gone, set its quantity to 0.',
   send: 'Send these counts',
   noCounts: 'No counts have arrived yet.',
-  products: 'Products',
+  late: 'Counts that arrived after this stocktake ended, and changed no stock: {{units}}. Count those products again.',
   short: 'Short',
   over: 'Over',
   book: 'Book',

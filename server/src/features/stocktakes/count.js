@@ -36,14 +36,26 @@ export async function changeStocktake({ db, live }, actor, id, change) {
   return stocktake;
 }
 
-/** Gives the stocktake's new version. */
-async function appendCounts(trx, { storeId, id, version }, { deviceId, employeeId }, lines) {
+/** Every count that has arrived. Those beyond a closed stocktake's `version` came too late. */
+export async function countsReceived(db, { storeId, id }) {
+  const { last } = await db
+    .selectFrom('stocktakeCounts')
+    .select(db.fn.max('position').as('last'))
+    .where('storeId', '=', storeId)
+    .where('stocktakeId', '=', id)
+    .executeTakeFirst();
+  return last ?? 0;
+}
+
+/** Gives the number of counts that the stocktake now has. */
+async function appendCounts(trx, { storeId, id }, { deviceId, employeeId }, lines) {
   const productIds = lines.map((line) => line.productId);
   requireKnown(await resolveProducts(trx, productIds), lines);
+  const received = await countsReceived(trx, { storeId, id });
   const rows = lines.map(({ productId, qty, at, recount = false }, index) => ({
     storeId,
     stocktakeId: id,
-    position: version + index + 1,
+    position: received + index + 1,
     productId,
     qty,
     recount: Number(recount),
@@ -52,7 +64,7 @@ async function appendCounts(trx, { storeId, id, version }, { deviceId, employeeI
     employeeId,
   }));
   await insertRows(trx, 'stocktakeCounts', rows);
-  return version + rows.length;
+  return received + rows.length;
 }
 
 export async function openStocktake({ db, directory, live, now }, actor, body) {
@@ -64,7 +76,7 @@ export async function openStocktake({ db, directory, live, now }, actor, body) {
     const at = now();
     const countedAt = happenedAt(body.at, at);
     const lines = Object.entries(counts).map(([productId, qty]) => ({ productId, qty, at: countedAt }));
-    const version = await appendCounts(trx, { storeId, id, version: 0 }, actor, lines);
+    const version = await appendCounts(trx, { storeId, id }, actor, lines);
     const stocktake = {
       storeId,
       id,
@@ -86,8 +98,10 @@ export async function openStocktake({ db, directory, live, now }, actor, body) {
 export const addCounts = (services, actor, id, body) =>
   changeStocktake(services, actor, id, async (trx, locks, stocktake) => {
     if (!(await isFirstTime(trx, stocktake.storeId, `${id}:${body.id}`))) return null;
-    requireOpen(stocktake);
+    // A queued count is kept even when it is too late, since a refusal would stay on its register for good.
+    if (actor.tokenKind !== 'register') requireOpen(stocktake);
     const nowMs = services.now();
     const lines = body.lines.map((line) => ({ ...line, at: happenedAt(line.at ?? body.at, nowMs) }));
-    return { fields: { version: await appendCounts(trx, stocktake, actor, lines) } };
+    const version = await appendCounts(trx, stocktake, actor, lines);
+    return stocktake.status === 'open' ? { fields: { version } } : null;
   });

@@ -12,6 +12,7 @@ const namedBy = (product) => ({ productId: product.id, name: product.name, code:
 export async function compareWithBook(db, stocktake) {
   const counts = await rowsOf(db, 'stocktakeCounts', stocktake)
     .select(['productId', 'qty', 'recount', 'at'])
+    .where('position', '<=', stocktake.version)
     .orderBy('position')
     .execute();
   const products = await describeProducts(

@@ -6,7 +6,7 @@ import { withinStores } from '../../access/actor.js';
 import { staff, staffOrQueued } from '../../access/rules.js';
 import { readPage } from '../../database/paging.js';
 import { closeStocktake } from './close.js';
-import { addCounts, openStocktake, requireStocktake } from './count.js';
+import { addCounts, countsReceived, openStocktake, requireStocktake } from './count.js';
 
 const REVIEW = new URL('./review.js', import.meta.url).href;
 
@@ -29,6 +29,7 @@ export default async function stocktakeRoutes(api, { services }) {
     const lines = await read(REVIEW, 'readReview', stocktake);
     return {
       ...present(stocktake),
+      lateCounts: stocktake.status === 'open' ? 0 : (await countsReceived(db, stocktake)) - stocktake.version,
       counts: Object.fromEntries(lines.map((line) => [line.productId, line.counted])),
       lines: lines.map((line) => ({ ...line, countedAt: toInstant(line.countedAt) })),
     };

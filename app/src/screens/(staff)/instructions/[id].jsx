@@ -28,7 +28,7 @@ function LineRow({ line, done }) {
       stripe={badge ? 'danger' : undefined}
       badges={badge}
       trailing={
-        <Row gap="md">
+        <Row gap="lg">
           <Quantity value={qty} caption={t('instructions.columns.asked')} />
           {done.map((action) => (
             <Quantity key={action} value={line[COLUMNS[action]]} caption={t(`instructions.columns.${action}`)} />

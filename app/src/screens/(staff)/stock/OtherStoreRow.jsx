@@ -21,7 +21,7 @@ export default function OtherStoreRow({ product, level, focus }) {
   const { store, storeId, qty, asOf, syncedAt, isMine } = level;
   const isOnline = useOnline();
   const canTransfer = useCan('instructions.issue') && isMine && focus.isMine;
-  const isStale = Boolean(asOf) || client.now() - Date.parse(syncedAt) > STALE_MS;
+  const isStale = Boolean(asOf) || syncedAt === null || client.now() - Date.parse(syncedAt) > STALE_MS;
   const isNear = sharesArea(store, focus.store);
   // Goods go from the store that has some to the one in focus, and otherwise the other way.
   const route =

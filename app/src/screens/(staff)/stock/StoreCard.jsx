@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Grid, Row, StatusBadge, Text, TotalTile } from '../../../components';
+import { Button, Card, Column, Grid, KeyValue, Row, StatusBadge, Text, TotalTile } from '../../../components';
 import { PendingBadges } from '../../../features/stock';
 import { formatDateTime, formatNumber } from '../../../locales';
 import { useCan, useOnline, useSession } from '../../../stores';
@@ -35,10 +35,12 @@ export default function StoreCard({ product, level }) {
 
   return (
     <Card title={level.store.name} icon="storefront">
-      <Grid columns={isChain ? 3 : 2} gap="sm">
+      <Grid columns={2}>
         <TotalTile label={t('stock.onHand')} value={formatNumber(qty)} tone={qty < 0 ? 'danger' : 'success'} />
-        {isChain && <TotalTile label={t('stock.inTransit')} value={formatNumber(level.inTransit)} />}
-        <TotalTile label={t('stock.onOrder')} value={formatNumber(level.onOrder)} tone="neutral" />
+        <Column grow justify="center" gap="sm">
+          {isChain && <KeyValue variant="strong" label={t('stock.inTransit')} value={formatNumber(level.inTransit)} />}
+          <KeyValue variant="strong" label={t('stock.onOrder')} value={formatNumber(level.onOrder)} />
+        </Column>
       </Grid>
       {Boolean(qty < 0 || unsent || level.toShip || level.toReceive) && (
         <Row wrap>

@@ -3,7 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner, Column, Grid, List, ListRow, QueryState, Screen, StatusBadge, TotalTile } from '../../../components';
+import {
+  Banner,
+  Column,
+  Grid,
+  List,
+  ListRow,
+  QueryState,
+  Screen,
+  StatusBadge,
+  Text,
+  TotalTile,
+} from '../../../components';
 import { Quantity } from '../../../features/stock';
 import { formatNumber } from '../../../locales';
 import { client, useApiQuery, useLocalQuery, useOnline, useSession, useSyncStatus } from '../../../stores';
@@ -15,11 +26,15 @@ function Totals({ lines }) {
   const { t } = useTranslation();
   const unitsOff = (sign) => formatNumber(sumBy(lines, (line) => Math.max(sign * line.difference, 0)));
   return (
-    <Grid columns={3} gap="sm">
-      <TotalTile label={t('stocktake.products')} value={formatNumber(lines.length)} />
-      <TotalTile label={t('stocktake.short')} value={unitsOff(-1)} tone="danger" />
-      <TotalTile label={t('stocktake.over')} value={unitsOff(1)} tone="success" />
-    </Grid>
+    <>
+      <Grid columns={2}>
+        <TotalTile label={t('stocktake.short')} value={unitsOff(-1)} tone="danger" />
+        <TotalTile label={t('stocktake.over')} value={unitsOff(1)} tone="success" />
+      </Grid>
+      <Text variant="heading" color="title">
+        {t('stock.products', { count: lines.length })}
+      </Text>
+    </>
   );
 }
 
@@ -67,6 +82,9 @@ export default function Stocktake() {
               <Column>
                 <Summary stocktake={stocktake} />
                 {notice && <Banner tone="pending" message={t(`stocktake.${notice}`)} />}
+                {stocktake.lateCounts > 0 && (
+                  <Banner tone="danger" message={t('stocktake.late', { units: formatNumber(stocktake.lateCounts) })} />
+                )}
                 {lines && <Totals lines={lines} />}
               </Column>
             }

@@ -1,5 +1,5 @@
 import { isInTurn, possibleAt, STEP_PERMISSIONS } from '@pos/domain/instructions';
-import { slip } from '@pos/domain/documents/slip';
+
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,8 +14,7 @@ import {
   showDialog,
   Text,
 } from '../../../../components';
-import { useDocuments } from '../../../../features/documents';
-import { GoodsLine, GoodsScanBar, useStoreName } from '../../../../features/stock';
+import { GoodsLine, GoodsScanBar, useSlip } from '../../../../features/stock';
 import { formatNumber } from '../../../../locales';
 import { goBack } from '../../../../navigation/moves';
 import { client, useApiMutation, useCan, useSession } from '../../../../stores';
@@ -28,18 +27,15 @@ const stripeOf = ({ expected, actual }) => (actual > expected ? 'danger' : actua
 
 function Checking({ instruction, action }) {
   const { t } = useTranslation();
-  const { id, type, slipNo, fromStoreId, toStoreId } = instruction;
-  const documents = useDocuments();
-  const nameOf = useStoreName();
+  const { id, type, slipNo } = instruction;
+  const { printSlip } = useSlip();
   const checking = useChecking(instruction, action);
   const { rows, latest, expected, actual, short } = checking;
 
   const submit = useApiMutation(
     async (options) => {
       await client.instructions.submit(id, action, options);
-      if (action !== 'ship') return;
-      const names = { from: nameOf(fromStoreId), to: nameOf(toStoreId) };
-      documents.print(slip(await client.instructions.byId(id), names, documents.context()));
+      if (action === 'ship') printSlip(await client.instructions.byId(id));
     },
     { success: t(`instructions.done.${action}`), onSuccess: goBack },
   );

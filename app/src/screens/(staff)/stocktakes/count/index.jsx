@@ -1,5 +1,7 @@
 import { unitsIn } from '@pos/domain/instructions';
+import { noop } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, KeyValue, List, Screen } from '../../../../components';
 import { GoodsLine, GoodsScanBar, useTally } from '../../../../features/stock';
@@ -16,6 +18,9 @@ export default function Count() {
   const { lines, set, remove } = useTally(stocktakes.tallies, id);
   const isClosed = Boolean(stocktake) && stocktake.status !== 'open';
   const send = useApiMutation(() => stocktakes.send(id), { onSuccess: goBack });
+
+  // Leaving sends the counts too. If that fails they stay on the device, and the review says so.
+  useEffect(() => () => void stocktakes.send(id).catch(noop), [stocktakes, id]);
 
   const footer = (
     <>
