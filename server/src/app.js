@@ -6,6 +6,7 @@ import { anyone } from './access/rules.js';
 import { loadFeatures } from './features.js';
 import access from './plugins/access.js';
 import { sendError } from './plugins/errors.js';
+import openapi from './plugins/openapi.js';
 import { zodValidator } from './plugins/validation.js';
 import web from './plugins/web.js';
 
@@ -32,6 +33,7 @@ export async function buildApp(services, fastifyOptions = {}) {
       api.addHook('onRoute', (route) => app.routeList.push(route));
       // No answer may outlive its reader in a browser's cache.
       api.addHook('onRequest', async (request, reply) => void reply.header('cache-control', 'no-store'));
+      await api.register(openapi);
       api.get(
         '/health',
         { config: anyone, schema: { summary: 'Answers 204 when the server is ready' } },

@@ -136,7 +136,8 @@ test('files past a limit, bombs and other formats are refused by name', async (t
 test('an accepted import survives a failure half-way, and one never accepted changes nothing', async (t) => {
   const { services, admin, home, food, stored } = await open(t);
   const actor = { employeeId: admin.id, storeId: home.id };
-  const batch = (index) => JSON.stringify([{ code: `A-${index}`, name: '茶', price: 1, department: food.id }]);
+  const batch = (index) =>
+    JSON.stringify([{ row: index, code: `A-${index}`, name: '茶', price: 1, department: food.id }]);
   await services.db
     .insertInto('importBatches')
     .values({ importId: 'cut', position: 0, at: 0, items: batch(9) })

@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import { readConfig, VARIABLES } from '../config.js';
+import { PRODUCT } from '../product.js';
 import { backUp } from './backup.js';
 import { distribute } from './distribute.js';
 import { moveToPostgres } from './moveToPostgres.js';
@@ -8,7 +8,6 @@ import { resetPassword } from './resetPassword.js';
 import { announceRestore, restore } from './restore.js';
 import { serve } from './serve.js';
 
-const { version, description } = JSON.parse(readFileSync(new URL('../../../package.json', import.meta.url)));
 const OWNER_ONLY = 0o077;
 
 const variablesHelp = () =>
@@ -19,8 +18,8 @@ const variablesHelp = () =>
 
 function buildProgram({ openDemo }) {
   const program = new Command('multi-store-pos')
-    .description(`${description}.\nWith no command, it serves the API and the app.`)
-    .version(version)
+    .description(`${PRODUCT.description}.\nWith no command, it serves the API and the app.`)
+    .version(PRODUCT.version)
     .option('--port <number>', 'same as PORT')
     .option('--host <address>', 'same as HOST')
     .option('--data-dir <folder>', 'same as POS_DATA_DIR')

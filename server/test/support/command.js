@@ -29,8 +29,8 @@ export const runCommand = (args, env, input) =>
   });
 
 /** Starts the real server as a process. Its `app.inject` goes over the network, so `caller` and registers can use it. */
-export async function startProcess(t, env, args = []) {
-  const child = spawn(process.execPath, [BIN, ...args], { env: environment(env) });
+export async function startProcess(t, env, { bin = BIN, args = [] } = {}) {
+  const child = spawn(process.execPath, [bin, ...args], { env: environment(env) });
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output)) child[name].setEncoding('utf8').on('data', (text) => (output[name] += text));
   const closed = once(child, 'close');

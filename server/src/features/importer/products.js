@@ -1,7 +1,6 @@
 import { settlePrices } from '@pos/domain/schedules';
 import { isEqual, keyBy, sortBy } from 'es-toolkit';
 import { insertRows, upsertRows } from '../../database/bulk.js';
-import { newId } from '../../ids.js';
 import { writeAudit } from '../audit/trail.js';
 import { blankProduct, fromRow, todayFor, toRow } from '../products/rows.js';
 import { changeCatalogue, productAuditEntry, withFields } from '../products/write.js';
@@ -30,6 +29,9 @@ async function judge({ db, directory }, items) {
   });
 }
 
+/** Ids that follow one another go on the same index pages. Random ones would rewrite a page for each product. */
+const idFor = (importId, { row }) => importId.slice(0, 12) + row.toString(36).padStart(5, '0');
+
 const fieldsOf = ({ row, code, department, ...fields }) => ({ ...fields, ...(department && { deptId: department }) });
 
 /** The product as the row leaves it, or null if that is how it already is. A provisional product is completed. */
@@ -39,7 +41,7 @@ function edited(previous, item, today) {
   return isEqual(previous, next) ? null : { ...next, version: previous.version + 1 };
 }
 
-async function store(trx, seq, services, { actor, items }) {
+async function store(trx, seq, services, { importId, actor, items }) {
   const today = todayFor(services, actor);
   const holders = await holdersOf(trx, items);
   const created = [];
@@ -50,7 +52,11 @@ async function store(trx, seq, services, { actor, items }) {
     if (next) edits.push({ previous, next });
     // A code that has left its product since the check has nothing to update, and too little to create from.
     else if (!previous && NEEDED_FOR_NEW.every((field) => field in item))
-      created.push({ ...blankProduct(newId(), actor, services.now()), ...fieldsOf(item), codes: [item.code] });
+      created.push({
+        ...blankProduct(idFor(importId, item), actor, services.now()),
+        ...fieldsOf(item),
+        codes: [item.code],
+      });
   }
   // Two codes may have been merged into one product since the check. The later row wins.
   const lastEdits = Object.values(keyBy(edits, ({ next }) => next.id));
