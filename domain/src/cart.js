@@ -53,10 +53,10 @@ export const priceCart = (cart, taxMode) =>
 export function assertWithinLimits(cart, taxMode) {
   if (cart.lines.length > LIMITS.linesPerSale) throw overLimit('lines a sale', LIMITS.linesPerSale);
   if (cart.lines.some((line) => line.qty > LIMITS.unitsPerLine)) throw overLimit('units a line', LIMITS.unitsPerLine);
-  const amounts = [sumBy(cart.lines, listAmountOf), ...cart.lines.map((line) => line.unitPrice)];
-  if (Math.max(...amounts) > LIMITS.yen || priceCart(cart, taxMode).total > LIMITS.yen) {
-    throw overLimit('yen a sale', LIMITS.yen);
-  }
+  const listAmount = sumBy(cart.lines, listAmountOf);
+  // Tax can at most double a sale, so an everyday cart need not be priced here.
+  const total = listAmount <= LIMITS.yen && 2 * listAmount > LIMITS.yen ? priceCart(cart, taxMode).total : 0;
+  if (Math.max(listAmount, total) > LIMITS.yen) throw overLimit('yen a sale', LIMITS.yen);
 }
 
 function assertDiscountFits(discount, amount) {
