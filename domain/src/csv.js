@@ -10,5 +10,8 @@ const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
  */
 export const codeCell = (code) => (/^\d/.test(code ?? '') ? `'${code}` : code);
 
+/** More rows for a file that `toCsv` began. */
+export const csvLines = (rows) => (rows.length > 0 ? `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n` : '');
+
 /** Rows of cells as a file that Japanese Excel opens with its text intact. Pass amounts as numbers. */
-export const toCsv = (rows) => `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+export const toCsv = (rows) => BYTE_ORDER_MARK + csvLines(rows);

@@ -1,7 +1,9 @@
 // Runs through `services.read`. It returns text, which is cheap to pass from a worker and ready to send.
+import { toCsv } from '@pos/domain/csv';
 import { figuresOf, regroup } from '@pos/domain/reportFigures';
 import { lastYearOf } from '@pos/domain/reportPeriods';
 import { budgetFor, comparedPeriod, dimensionOf, grandSums, reportRows, totalWithin } from '@pos/domain/reports';
+import { reportSheet } from '@pos/domain/reportSheets';
 import { forKeys } from '../../database/bulk.js';
 import { readBudgets } from './budgets.js';
 import { DEPARTMENT_KEY } from './facts.js';
@@ -60,3 +62,5 @@ async function buildReport(db, query) {
 }
 
 export const reportJson = async (db, query) => JSON.stringify(await buildReport(db, query));
+
+export const reportCsv = async (db, query) => toCsv(reportSheet(query, await buildReport(db, query)));

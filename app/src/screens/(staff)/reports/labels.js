@@ -1,0 +1,40 @@
+import { addDays } from '@pos/domain/days';
+import { formatDate, formatDay, formatMonth, t } from '../../../locales';
+
+const LONGEST_BAR_LABEL = 9;
+
+const monthAndDay = (date) => `${Number(date.slice(5, 7))}/${Number(date.slice(8))}`;
+const weekday = ({ key }) => t('reports.weekdays', { returnObjects: true })[key - 1];
+
+function named({ name, isDepartmentKey }) {
+  if (!name) return t('reports.unknownProduct');
+  return isDepartmentKey ? t('reports.departmentKey', { name }) : name;
+}
+
+const ROW_LABELS = {
+  day: ({ key }) => formatDay(key),
+  week: ({ key }) => t('reports.range', { from: monthAndDay(key), to: monthAndDay(addDays(key, 6)) }),
+  month: ({ key }) => formatMonth(`${key}-01`),
+  weekday,
+  hour: ({ key }) => t('reports.hourBand', { hour: key }),
+};
+
+const BAR_LABELS = {
+  day: ({ key }) => monthAndDay(key),
+  week: ({ key }) => monthAndDay(key),
+  month: ({ key }) => key.slice(2).replace('-', '/'),
+  weekday,
+  hour: ({ key }) => String(key),
+};
+
+function shortName(row) {
+  const letters = [...named(row)];
+  return letters.length > LONGEST_BAR_LABEL ? `${letters.slice(0, LONGEST_BAR_LABEL - 1).join('')}…` : letters.join('');
+}
+
+export const isRanked = (groupBy) => !(groupBy in ROW_LABELS);
+export const rowLabel = (groupBy, row) => (ROW_LABELS[groupBy] ?? named)(row);
+export const barLabel = (groupBy, row) => (BAR_LABELS[groupBy] ?? shortName)(row);
+
+export const periodLabel = ({ from, to }) =>
+  from === to ? formatDate(from) : t('reports.range', { from: formatDate(from), to: formatDate(to) });
