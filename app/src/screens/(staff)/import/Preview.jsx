@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Card, DataTable, Grid, TotalTile } from '../../../components';
 import { formatNumber } from '../../../locales';
 
-const WIDTHS = { code: 170, name: 200, address: 260, receiptHeader: 220, registrationNo: 180, phone: 150 };
+const WIDTHS = { code: 200, name: 200, address: 260, receiptHeader: 220, registrationNo: 180, phone: 150 };
 
 export default function Preview({ kind, report }) {
   const { t } = useTranslation();
