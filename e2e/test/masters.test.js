@@ -117,3 +117,31 @@ test("a year's budget and the organisation's settings are saved, and the layout'
     assert.deepEqual(denominations.slice(6, 9), [1000, 2000, 5000]);
   });
 });
+
+test('an administrator adds an office device and a role, and moves an employee to it without a new PIN', async (t) => {
+  const { shop, desk } = await openDesk(t);
+  const cashier = await shop.addStaff('cashier');
+  await desk.openMasters('devices');
+  await desk.tap('masters.devices.add');
+  assert.equal(await desk.select('common.store').count(), 0);
+  await desk.fill('masters.devices.name', '事務所');
+  await desk.radio('masters.devices.kinds.office').click();
+  await desk.save('masters.devices.add');
+  await desk.tap('masters.devices.issueCode');
+  await desk.sees(SHOWN_CODE);
+  await desk.tap('common.close');
+  assert.equal((await shop.admin.list('/masters/devices')).at(-1).kind, 'office');
+
+  await desk.openMasters('roles');
+  await desk.tap('masters.roles.add');
+  await desk.fill('masters.roles.name', '主任');
+  await desk.choose('masters.roles.copyFrom', shop.roles.cashier.name);
+  await desk.checkbox('permissions.settle').click();
+  await desk.save('masters.roles.add');
+
+  await desk.openMasters('employees');
+  await desk.openRow(cashier.name);
+  await desk.choose('masters.employees.role', '主任');
+  await desk.save('masters.employees.edit');
+  assert.deepEqual((await cashier.get('/auth/me')).permissions, [...shop.roles.cashier.permissions, 'settle']);
+});

@@ -32,7 +32,6 @@ export default {
     'tax-rates': 'Tax rate',
     settings: 'Settings',
     customers: 'Customer',
-    import: 'Import',
   },
   statuses: { active: 'On sale', provisional: 'Provisional', retired: 'Retired', merged: 'Merged' },
   fields: {
@@ -82,7 +81,5 @@ export default {
     counted: 'Products counted',
     points: 'Points',
     erased: 'Details erased',
-    created: 'Added',
-    updated: 'Updated',
   },
 };

@@ -19,7 +19,7 @@ export default {
   allDepartments: 'All departments',
   offline: 'Offline: searching this device’s copy of the products.',
   statuses: { active: 'On sale', provisional: 'Provisional', retired: 'Retired' },
-  details: 'Details',
+  details: 'Product',
   editOffline: 'Products cannot be edited offline.',
   priceHere: 'Price in this store',
   hasOverride: 'Store price',

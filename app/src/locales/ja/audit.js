@@ -32,7 +32,6 @@ export default {
     'tax-rates': '税率',
     settings: '設定',
     customers: '顧客',
-    import: '一括取込',
   },
   statuses: { active: '販売中', provisional: '仮登録', retired: '取扱終了', merged: '統合済み' },
   fields: {
@@ -82,7 +81,5 @@ export default {
     counted: '棚卸した商品数',
     points: 'ポイント',
     erased: '個人情報を消去',
-    created: '追加した件数',
-    updated: '更新した件数',
   },
 };

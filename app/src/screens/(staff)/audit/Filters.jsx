@@ -19,7 +19,6 @@ export const SUBJECT_ICONS = {
   'tax-rates': 'calculator',
   settings: 'options',
   customers: 'people',
-  import: 'document-attach',
 };
 
 export default function Filters({ filters, onChange, onClose }) {

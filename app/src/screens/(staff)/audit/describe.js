@@ -1,6 +1,6 @@
 // Turns an entry's `{field: [before, after]}` into words.
 import * as fields from '@pos/domain/fields';
-import { difference, identity } from 'es-toolkit';
+import { difference, identity, sortBy } from 'es-toolkit';
 import { attributeLabel, byId, storeNames } from '../../../features/masters/options';
 import { formatDate, formatMonth, formatNumber, formatYen, t } from '../../../locales';
 
@@ -61,7 +61,7 @@ function fieldLines(field, [before, after], masters) {
   if (before === null && after === null) return [{ label, text: t('audit.changed') }];
   const format = isMonth ? yen : (FORMATS[field] ?? plain);
   const show = (value) => (isBlank(value) ? NO_VALUE : format(value, masters));
-  if (before !== null) return [{ label, text: `${show(before)} → ${show(after)}` }];
+  if (!isBlank(before)) return [{ label, text: `${show(before)} → ${show(after)}` }];
   return isBlank(after) || after === false ? [] : [{ label, text: show(after) }];
 }
 
@@ -69,7 +69,8 @@ function fieldLines(field, [before, after], masters) {
 export function describeChanges({ subject, changes }, masters) {
   if (subject === 'pin-clash') return [];
   const { mergedInto, ...readable } = changes;
-  return Object.entries(readable)
+  // A row has room for only its first lines, and the price matters most.
+  return sortBy(Object.entries(readable), [([field]) => (field === 'price' ? 0 : 1)])
     .flatMap(([field, change]) => fieldLines(field, change, masters))
     .filter(({ text }) => text);
 }

@@ -36,7 +36,8 @@ export default function Audit() {
     const place = isChain && storeNames(masters.stores, entry.storeIds);
     return {
       ...entry,
-      title: entry.label === entry.subjectId ? subject : t('audit.titled', { subject, label: entry.label }),
+      title:
+        !entry.label || entry.label === entry.subjectId ? subject : t('audit.titled', { subject, label: entry.label }),
       icon: SUBJECT_ICONS[entry.subject] ?? 'create',
       origin: [formatDateTime(entry.at), entry.employeeName, place].filter(Boolean).join(' · '),
       lines: describeChanges(entry, masters),
