@@ -33,6 +33,10 @@
       .toasts * {
         pointer-events: none !important;
       }
+      /* Moving the focus must not scroll a sheet's frame, only the list inside it. */
+      [data-testid='sheet-area'] > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

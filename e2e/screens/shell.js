@@ -5,7 +5,7 @@ export function shell(device) {
 
   async function fromMenu(label) {
     await device.tap('home.menu');
-    await menu.getByRole('button', { name: t(label), exact: true }).click();
+    await menu.getByRole('button').getByText(t(label), { exact: true }).click();
     await menu.waitFor({ state: 'hidden' });
   }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
+import { installFakeDevices } from '../screens/hardware.js';
 import { PATIENCE_MS } from './eventually.js';
 import { scan, type } from './keyboard.js';
 import { openLink } from './link.js';
@@ -18,7 +19,13 @@ const SCREENSHOTS = new URL('../screenshots/', import.meta.url);
 function finders(page, t) {
   const top = page.locator('body:not(:has([role=dialog])), [role=dialog]');
   const named = (name, values) => (typeof name === 'string' ? t(name, values) : name);
-  const role = (kind) => (name, values) => top.getByRole(kind, { name: named(name, values), exact: true });
+  const titled = (words) => page.getByTestId('title').and(page.getByText(words, { exact: true }));
+  // A row or a tile is named by all that it shows, and is found by its title too.
+  const role = (kind) => (name, values) => {
+    const words = named(name, values);
+    const byName = top.getByRole(kind, { name: words, exact: true });
+    return kind === 'group' ? byName : byName.or(top.getByRole(kind).filter({ has: titled(words) }));
+  };
   return {
     ...Object.fromEntries(['button', 'radio', 'checkbox', 'tab', 'heading', 'group'].map((kind) => [kind, role(kind)])),
     field: role('textbox'),
@@ -33,7 +40,7 @@ function finders(page, t) {
 export async function openBrowserDevice(
   browser,
   serverAddress,
-  { language = 'en', size = 'tablet', camera = true, offlineStart = false } = {},
+  { language = 'en', size = 'tablet', camera = true, offlineStart = false, fakeDevices = true } = {},
 ) {
   const link = await openLink(serverAddress);
   const context = await browser.newContext({
@@ -44,6 +51,7 @@ export async function openBrowserDevice(
     serviceWorkers: offlineStart ? 'allow' : 'block',
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  if (fakeDevices) await context.addInitScript(installFakeDevices);
   const pageErrors = [];
   context.on('weberror', (thrown) => pageErrors.push(thrown.error().stack));
   context.on('console', (message) => message.text().startsWith('Screen failed') && pageErrors.push(message.text()));
@@ -68,10 +76,7 @@ export async function openBrowserDevice(
 
     async choose(name, option) {
       await find.select(name).click();
-      await find
-        .dialog(name)
-        .getByRole('radio', { name: t(option), exact: true })
-        .click();
+      await find.dialog(name).getByRole('radio').getByText(t(option), { exact: true }).click();
     },
 
     async goOffline() {
@@ -86,7 +91,7 @@ export async function openBrowserDevice(
 
     async screenshot(name) {
       await page.evaluate(() => document.fonts.ready);
-      await page.screenshot({ path: fileURLToPath(new URL(`${name}.png`, SCREENSHOTS)) });
+      await page.screenshot({ animations: 'disabled', path: fileURLToPath(new URL(`${name}.png`, SCREENSHOTS)) });
     },
 
     /** What axe finds serious or critical on the page. */

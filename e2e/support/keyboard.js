@@ -1,4 +1,4 @@
-const READER_GAP_MS = 5;
+const READER_GAP_MS = 2;
 const PERSON_GAP_MS = 90;
 
 const keyEvent = (key) =>
@@ -7,7 +7,7 @@ const keyEvent = (key) =>
 /** Sends keys without waiting between them, stamped with a reader's timing, so that a busy machine cannot slow them to a person's. */
 export async function scan(devtools, codes) {
   const keys = codes.flatMap((code) => [...code, 'Enter']);
-  const startMs = Date.now() - keys.length * READER_GAP_MS;
+  const startMs = Date.now();
   const sent = keys.flatMap((key, index) =>
     ['keyDown', 'keyUp'].map((type) =>
       devtools.send('Input.dispatchKeyEvent', {

@@ -1,5 +1,6 @@
 import { buildWebIfStale } from '../../scripts/build-web.js';
 import { startChain, startServer } from '../../server/test/support/chain.js';
+import { hardware } from '../screens/hardware.js';
 import { shell } from '../screens/shell.js';
 import { signIn } from '../screens/signIn.js';
 import { launchChromium } from './browser.js';
@@ -23,7 +24,7 @@ async function withBrowser(t, start, options) {
     const device = await openBrowserDevice(browser, await server.listen(), settings);
     devices.push(device);
     await device.page.goto(path);
-    return Object.assign(device, signIn(device), shell(device));
+    return Object.assign(device, signIn(device), shell(device), hardware(device));
   }
 
   return { ...server, openNewDevice };

@@ -3,9 +3,12 @@ import { Drawer } from 'expo-router/drawer';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DialogOutlet, dismissDialogs } from '../components/molecules/Sheet/dialogs';
+import { useDebounced } from '../stores';
 import { useSignInStage } from '../stores/signInStage';
 import { colors } from '../theme';
 import Menu from './Menu';
+
+const SLIDE_MS = 300;
 
 // An edge swipe means "back" on both phones, so the drawer opens from its button only.
 const OPTIONS = {
@@ -17,7 +20,10 @@ const OPTIONS = {
 };
 
 function DrawerContent({ navigation }) {
-  return useDrawerStatus() === 'open' && <Menu onClose={() => navigation.closeDrawer()} />;
+  const isOpen = useDrawerStatus() === 'open';
+  // A closed drawer holds nothing that a keyboard or a screen reader could reach.
+  const wasOpen = useDebounced(isOpen, SLIDE_MS);
+  return (isOpen || wasOpen) && <Menu isClosing={!isOpen} onClose={() => navigation.closeDrawer()} />;
 }
 
 /** Holds the signed-in screens or the signed-out ones, never both. */

@@ -9,20 +9,20 @@ const INSTRUCTIONS = ['instructions.issue', 'stock.ship', 'stock.receive'];
 /**
  * Everywhere an employee can go: the one source of the drawer, the tabs, the Home tiles and the route guards.
  * The route is `/name`, the label is `home.to.name`, and any one of `needs` lets an employee in.
- * `sells` needs a selling device, and `chain` needs several stores. Its badge is the client's count of the same name.
+ * `sells` needs a selling device. Its badge is the client's count of the same name.
  */
 export const DESTINATIONS = [
   { name: 'register', icon: 'cart', group: 'selling', needs: ['register.sell'], sells: true, tab: true },
   { name: 'holds', icon: 'pause-circle', group: 'selling', needs: ['register.hold'], sells: true },
   { name: 'returns', icon: 'arrow-undo', group: 'selling', needs: ['register.return'], sells: true },
-  { name: 'sales', icon: 'receipt', group: 'selling', needs: ['sales.search'], tab: true },
+  { name: 'sales', icon: 'receipt', group: 'selling', needs: ['sales.search', ...SEE_REPORTS], tab: true },
   { name: 'cash', icon: 'cash', group: 'selling', needs: ['cash.change', 'cash.move'], sells: true },
   { name: 'settlement', icon: 'calculator', group: 'selling', needs: ['settle'], sells: true },
   { name: 'customers', icon: 'people', group: 'selling', needs: ['customers.edit'] },
   { name: 'stock', icon: 'cube', group: 'stock', needs: SEE_STOCK, tab: true },
   { name: 'instructions', icon: 'swap-horizontal', group: 'stock', needs: INSTRUCTIONS },
   { name: 'stocktakes', icon: 'clipboard', group: 'stock', needs: ['stock.count'] },
-  { name: 'board', icon: 'business', group: 'chain', needs: SEE_REPORTS, chain: true },
+  { name: 'board', icon: 'business', group: 'chain', needs: SEE_REPORTS },
   { name: 'provisional', icon: 'flash', group: 'chain', needs: ['masters.edit'] },
   { name: 'reports', icon: 'bar-chart', group: 'chain', needs: SEE_REPORTS },
   { name: 'products', icon: 'pricetags', group: 'chain' },
@@ -42,5 +42,5 @@ export const TAB_ORDER = ['home', 'register', 'stock', 'sales'];
 export const destinationOf = (routeName) =>
   routeName === 'index' ? HOME : DESTINATIONS.find(({ name }) => name === routeName.split('/')[0]);
 
-export const isOpenTo = ({ needs, sells, chain }, { permissions, canSell, isChain }) =>
-  (!needs || allows(permissions, needs)) && (!sells || canSell) && (!chain || isChain);
+export const isOpenTo = ({ needs, sells }, { permissions, canSell }) =>
+  (!needs || allows(permissions, needs)) && (!sells || canSell);

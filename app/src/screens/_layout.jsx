@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Toasts from '../components/molecules/Toasts';
+import { attachDevices } from '../devices';
 import Notice from '../features/signIn/Notice';
 import { errorText } from '../locales';
 import AppDrawer from '../navigation/AppDrawer';
@@ -13,7 +14,7 @@ import { openApp, useOpening } from '../stores/openApp';
 
 export { default as ErrorBoundary } from '../navigation/ErrorBoundary';
 
-openApp();
+openApp(attachDevices);
 
 export default function RootLayout() {
   const { t, i18n } = useTranslation();

@@ -1,4 +1,5 @@
 import { createClient } from '@pos/client/createClient';
+import { openDevices } from '@pos/client/devices/openDevices';
 import { once } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -34,6 +35,7 @@ async function openClient() {
     client,
     await createClient({ storage: store, secrets: secureStore, sql, serverUrl: serverAddress, uuid, WebSocket }),
   );
+  client.devices ??= await openDevices(client);
   follow(client.masters, (masters) => masters.store?.timeZone, setDisplayTimeZone);
   keepQueriesCurrent(client);
 }
@@ -44,14 +46,14 @@ function startSyncing() {
   AppState.addEventListener('change', (state) => state === 'active' && client.sync.soon());
 }
 
-/** Opens the register from the device's own storage. `prepare` finishes before the first screen is drawn. */
+/** Opens the register from the device's own storage. `prepare(client)` runs before the first screen is drawn. */
 export const openApp = once(async (prepare) => {
   try {
     await Promise.all([loadPreferences(), loadFonts()]);
     if (!isSecureAddress) return useOpening.setState({ state: 'insecure' });
     await becomeOnlyWindow(() => useOpening.setState({ state: 'otherTab' }));
     await openClient();
-    await prepare?.();
+    prepare(client);
     useOpening.setState({ state: 'ready' });
     startSyncing();
     prepareHost();

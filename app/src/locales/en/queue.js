@@ -4,6 +4,8 @@ export default {
   sendNow: 'Send now',
   lastSync: 'Last contact {{when}}',
   more: 'And {{number, number}} more',
+  setAside: 'Take off the list',
+  setAsideHelp: 'It will not be sent again, and stays out of head office’s totals. The record itself is kept.',
   resend: 'Approve and resend',
   kinds: {
     sale: 'Sale',
@@ -14,6 +16,13 @@ export default {
     payOut: 'Pay-out',
     check: 'Check',
     settle: 'Settlement',
+    drawer: 'Drawer opening',
+    customer: 'Customer',
+    product: 'Emergency code',
+    proposal: 'Provisional product check',
+    ship: 'Shipment',
+    receive: 'Receipt of goods',
+    count: 'Stocktake counts',
     other: 'Record',
   },
   reasons: {

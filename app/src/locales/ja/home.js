@@ -30,7 +30,7 @@ export default {
   dailyWork: '日常業務',
   switchStaff: '担当者を切り替える',
   switchFrom: '{{name}}：担当者を切り替える',
-  syncStatus: '{{state}}、未送信 {{unsent}}件',
+  syncStatus: '{{state}} {{unsent}}件未送信',
   notAllowed: 'この画面は、現在の担当者またはこの端末ではご利用いただけません。',
   goHome: 'ホームへ戻る',
   greeting: '{{name}}さん、お疲れさまです',

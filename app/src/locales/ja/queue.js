@@ -4,6 +4,8 @@ export default {
   sendNow: '今すぐ送信',
   lastSync: '最終通信 {{when}}',
   more: 'ほか{{number, number}}件',
+  setAside: '一覧から外す',
+  setAsideHelp: 'このデータは再送信されず、本部の集計にも入りません。記録そのものは消えません。',
   resend: '承認して再送信',
   kinds: {
     sale: '売上',
@@ -14,6 +16,13 @@ export default {
     payOut: '出金',
     check: '点検',
     settle: '精算',
+    drawer: 'ドロア開放',
+    customer: '顧客登録',
+    product: '緊急商品コード登録',
+    proposal: '仮登録商品の確認・訂正',
+    ship: '出庫',
+    receive: '入庫',
+    count: '棚卸',
     other: 'データ',
   },
   reasons: {

@@ -12,12 +12,14 @@ import MenuItem from './MenuItem';
 import styles from './styles';
 
 /** The drawer's content. */
-export default function Menu({ onClose }) {
+export default function Menu({ isClosing, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { store, device, employee } = useSession();
   const groups = useDestinationGroups();
   const currentRoute = `/${usePathname().split('/')[1]}`;
+
+  if (!employee) return null;
 
   const closingFirst = (act) => () => {
     onClose();
@@ -33,7 +35,12 @@ export default function Menu({ onClose }) {
   );
 
   return (
-    <View role="navigation" aria-label={t('home.menu')} style={[styles.menu, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      aria-hidden={isClosing}
+      aria-label={t('home.menu')}
+      style={[styles.menu, { paddingBottom: insets.bottom }]}
+    >
       <Gradient style={[styles.top, { paddingTop: insets.top + space.md }]}>
         <Row>
           <Column grow gap="none">

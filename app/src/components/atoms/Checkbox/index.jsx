@@ -12,7 +12,7 @@ export default function Checkbox({ label, hideLabel, hint, error, value, onChang
     <Field error={error}>
       <Touchable
         role={role}
-        label={label}
+        label={hideLabel ? label : undefined}
         aria-checked={Boolean(value)}
         disabled={disabled}
         onPress={() => onChange(!value)}
@@ -21,7 +21,7 @@ export default function Checkbox({ label, hideLabel, hint, error, value, onChang
         <Icon name={ICONS[role][value ? 1 : 0]} size={26} color={value ? 'action' : 'caption'} />
         {!hideLabel && (
           <Column grow gap="none">
-            <Text>{label}</Text>
+            <Text testID="title">{label}</Text>
             {Boolean(hint) && <Text variant="caption">{hint}</Text>}
           </Column>
         )}

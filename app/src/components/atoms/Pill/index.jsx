@@ -8,13 +8,13 @@ export default function Pill({ label, icon, count, selected = false, role = 'che
   return (
     <Touchable
       role={role}
-      label={label}
+
       aria-checked={selected}
       style={[styles.pill, selected && styles.selected]}
       {...rest}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <Text bold={selected} color={ink}>
+      <Text testID="title" bold={selected} color={ink}>
         {label}
       </Text>
       {count !== undefined && (

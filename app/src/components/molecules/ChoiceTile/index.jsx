@@ -7,9 +7,14 @@ import styles from './styles';
 export default function ChoiceTile({ label, caption, icon, selected, style, ...rest }) {
   const choice = selected !== undefined && { role: 'radio', 'aria-checked': selected };
   return (
-    <Touchable label={label} style={[styles.tile, selected && styles.selected, style]} {...choice} {...rest}>
+    <Touchable
+      label={caption ? undefined : label}
+      style={[styles.tile, selected && styles.selected, style]}
+      {...choice}
+      {...rest}
+    >
       {icon && <Icon name={icon} size={26} color="action" />}
-      <Text variant="strong" color={selected ? 'action' : 'title'} align="center" numberOfLines={2}>
+      <Text testID="title" variant="strong" color={selected ? 'action' : 'title'} align="center" numberOfLines={2}>
         {label}
       </Text>
       {Boolean(caption) && (

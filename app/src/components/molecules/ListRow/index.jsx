@@ -30,7 +30,7 @@ export default function ListRow({
         <Main style={styles.main} {...(onPress && { onPress, label })}>
           {icon && <IconTile name={icon} tone={stripe || undefined} />}
           <Column grow gap="xs">
-            <Text variant="strong" numberOfLines={3}>
+            <Text testID="title" variant="strong" numberOfLines={3}>
               {title}
             </Text>
             {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}

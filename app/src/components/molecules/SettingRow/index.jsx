@@ -10,11 +10,13 @@ import styles from './styles';
 export default function SettingRow({ icon, tone, title, description, onPress, children }) {
   const Line = onPress ? Touchable : View;
   return (
-    <Line style={styles.row} {...(onPress && { onPress, label: title })}>
+    <Line style={styles.row} {...(onPress && { onPress })}>
       <View style={styles.words}>
         {icon && <IconTile name={icon} tone={tone} />}
         <Column grow gap="none">
-          <Text variant="strong">{title}</Text>
+          <Text testID="title" variant="strong">
+            {title}
+          </Text>
           {Boolean(description) && <Text variant="caption">{description}</Text>}
         </Column>
         {onPress && children}

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { createContext, use, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useLayout } from '../../../theme';
 import styles from './styles';
@@ -24,11 +25,16 @@ export default function BottomPanel({ heading, tall, onClose, children }) {
   }
 
   return (
-    <View style={styles.panelArea} onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}>
+    <View
+      testID="sheet-area"
+      style={styles.panelArea}
+      onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}
+    >
       <Heading value={<View onLayout={(event) => setHeadingHeight(event.nativeEvent.layout.height)}>{heading}</View>}>
         <BottomSheet
           ref={sheet}
           animateOnMount={false}
+          overrideReduceMotion={ReduceMotion.Always}
           enableOverDrag={false}
           enableContentPanningGesture={false}
           enablePanDownToClose={Boolean(onClose)}

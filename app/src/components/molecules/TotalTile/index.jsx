@@ -21,7 +21,7 @@ export default function TotalTile({ label, amount, value = formatYen(amount), ca
     >
       <Row gap="xs">
         {icon && <Icon name={icon} size={18} color={color} />}
-        <Text variant="label" color="caption">
+        <Text testID="title" variant="label" color="caption">
           {label}
         </Text>
       </Row>
