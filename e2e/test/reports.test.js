@@ -35,7 +35,7 @@ test("the board shows another store's sale as it is made, and a gap can be opene
   assert.deepEqual(await desk.accessibilityFaults(), []);
 
   await desk.tap(new RegExp(desk.t('board.kinds.gap')));
-  await desk.group('board.kinds.gap').click();
+  await desk.group('B店 レジ1').click();
   await desk.sees(lost.receiptNo);
   await desk.tap('board.clear');
   await desk.sees('board.allClear');

@@ -13,6 +13,17 @@ import StoreRow, { AttentionBadge } from './StoreRow';
 import styles from './styles';
 import { SORTS, useBoardView } from './useBoardView';
 
+const MOST_PILLS = 8;
+
+function ViewChoice(props) {
+  const { isWide } = useLayout();
+  return props.options.length > MOST_PILLS ? (
+    <Select hideLabel {...props} />
+  ) : (
+    <Pills hideLabel filter={!isWide} {...props} />
+  );
+}
+
 function StoreTable({ board }) {
   const { t } = useTranslation();
   const figure = (key, width, more) => ({
@@ -36,9 +47,9 @@ function StoreTable({ board }) {
   const columns = [
     { key: 'title', title: t(board.view === 'areas' ? 'board.area' : 'common.store'), width: 180, render: name },
     figure('total', 130, { money: true }),
-    figure('lastYearPct', 100, { render: (row) => formatRatio(row.total, row.lastYear) }),
-    figure('budgetPct', 100, { render: (row) => formatRatio(row.total, row.budget) }),
-    figure('attention', 110, { render: (row) => <AttentionBadge figures={row} /> }),
+    figure('lastYearPct', 136, { render: (row) => formatRatio(row.total, row.lastYear) }),
+    figure('budgetPct', 124, { render: (row) => formatRatio(row.total, row.budget) }),
+    figure('attention', 124, { render: (row) => <AttentionBadge figures={row} /> }),
   ];
   return (
     <DataTable
@@ -65,7 +76,7 @@ export default function ChainBoard({ query }) {
     <>
       <StaleNotice query={query} />
       {board.views && (
-        <Pills filter label={t('board.area')} options={board.views} value={board.view} onChange={board.setView} />
+        <ViewChoice label={t('board.area')} options={board.views} value={board.view} onChange={board.setView} />
       )}
       <SalesTiles totals={totals} label={t('board.today')} />
       <Text variant="caption">

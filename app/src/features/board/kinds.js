@@ -74,5 +74,4 @@ export function summaryOf(alert) {
   return t(`board.summaries.${alert.kind}`, { count, slipNo, short, over, ...KINDS[alert.kind].values?.(alert) });
 }
 
-export const placeOf = ({ storeName, deviceName }, isChain) =>
-  [isChain && storeName, deviceName].filter(Boolean).join(' ');
+export const placeOf = ({ storeName, deviceName }) => [storeName, deviceName].filter(Boolean).join(' ');

@@ -13,8 +13,8 @@ export default {
   sortBy: 'Sort by',
   sorts: {
     total: 'Sales',
-    lastYearPct: 'Last year',
-    budgetPct: 'Budget',
+    lastYearPct: 'vs last year',
+    budgetPct: 'vs budget',
     attention: 'Attention',
   },
   month: 'Month to date',

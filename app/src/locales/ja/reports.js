@@ -62,7 +62,7 @@ export default {
     marginPct: '粗利率',
   },
   netIs: '税抜 {{amount}}',
-  guestsCaption: '{{number}}件・客単価 {{amount}}',
+  guestsCaption: '取引 {{number}}件\n客単価 {{amount}}',
   lastYearIs: '前年 {{amount}}',
   noLastYear: '前年の売上なし',
   budgetIs: '予算 {{amount}}',

@@ -17,6 +17,14 @@ export default function Filters({ choice }) {
   const options = (names, group) => names.map((value) => ({ value, label: t(`reports.${group}.${value}`) }));
   const presets = Object.keys(PRESETS).filter((name) => hasStores || !PRESETS[name].chain);
   const groupings = GROUPINGS.filter((name) => hasStores || name !== 'store');
+  const storePicker = hasStores && (
+    <StorePicker
+      anyStore={seesEveryStore}
+      noneLabel={t('common.allStores')}
+      value={choice.storeId}
+      onChange={choice.chooseStore}
+    />
+  );
   return (
     <>
       <Pills
@@ -44,15 +52,9 @@ export default function Filters({ choice }) {
           />
           {!choice.span && <DateField label={t('common.from')} value={choice.from} onChange={choice.chooseFrom} />}
           {!choice.span && <DateField label={t('common.to')} value={choice.to} onChange={choice.chooseTo} />}
-          {hasStores && (
-            <StorePicker
-              anyStore={seesEveryStore}
-              noneLabel={t('common.allStores')}
-              value={choice.storeId}
-              onChange={choice.chooseStore}
-            />
-          )}
+          {isWide && storePicker}
         </Grid>
+        {!isWide && storePicker}
         <Row>
           <IconButton variant="soft" icon="chevron-back" label={t('reports.earlier')} onPress={() => choice.step(-1)} />
           <Text grow variant="strong" color="title" align="center">

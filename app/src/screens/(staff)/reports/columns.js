@@ -5,7 +5,7 @@ import { formatNumber, formatYen } from '../../../locales';
 
 const yen = (key, valueOf = (row) => row[key]) => ({ key, valueOf, format: formatYen, width: 140 });
 const count = (key) => ({ key, valueOf: (row) => row[key], format: formatNumber, width: 104 });
-const share = (key, valueOf) => ({ key, valueOf, format: formatShare, width: 112 });
+const share = (key, valueOf) => ({ key, valueOf, format: formatShare, width: 128 });
 
 /** The table's figures as `{key, valueOf(row), format(value), width}`, with the `lead` group next to the sales. */
 export function figureColumns({ groupBy, lead, totals }) {

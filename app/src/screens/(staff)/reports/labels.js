@@ -1,7 +1,8 @@
 import { addDays } from '@pos/domain/days';
 import { formatDate, formatDay, formatMonth, t } from '../../../locales';
 
-const LONGEST_BAR_LABEL = 9;
+// In half-width letters. The chart clips a longer label at its start.
+const BAR_LABEL_WIDTH = 12;
 
 const monthAndDay = (date) => `${Number(date.slice(5, 7))}/${Number(date.slice(8))}`;
 const weekday = ({ key }) => t('reports.weekdays', { returnObjects: true })[key - 1];
@@ -29,7 +30,9 @@ const BAR_LABELS = {
 
 function shortName(row) {
   const letters = [...named(row)];
-  return letters.length > LONGEST_BAR_LABEL ? `${letters.slice(0, LONGEST_BAR_LABEL - 1).join('')}…` : letters.join('');
+  let width = 0;
+  const end = letters.findIndex((letter) => (width += letter > '~' ? 2 : 1) > BAR_LABEL_WIDTH);
+  return end === -1 ? letters.join('') : `${letters.slice(0, end - 1).join('')}…`;
 }
 
 export const isRanked = (groupBy) => !(groupBy in ROW_LABELS);

@@ -2,13 +2,14 @@ import { ATTENTION_KINDS } from '@pos/domain/board';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, List, ListRow, Pills, Screen } from '../../../../components';
+import { Button, confirm, List, ListRow, Pills, Screen, StatusBadge, Text } from '../../../../components';
 import AlertSheet from '../../../../features/board/AlertSheet';
 import { KINDS, placeOf, summaryOf } from '../../../../features/board/kinds';
 import { useBoard, useLiveOptions } from '../../../../features/board/queries';
 import { useClearAlerts } from '../../../../features/board/useClearAlerts';
-import { formatDateTime } from '../../../../locales';
-import { useApiList, useSession } from '../../../../stores';
+import { formatAgo } from '../../../../locales';
+import { useApiList } from '../../../../stores';
+import { useLayout } from '../../../../theme';
 
 function ClearShown({ alerts }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ function ClearShown({ alerts }) {
 
 export default function Attention() {
   const { t } = useTranslation();
-  const { isChain } = useSession();
+  const { isWide } = useLayout();
   const { storeId, ...opened } = useLocalSearchParams();
   const [filter, setFilter] = useState(opened.cleared ? 'cleared' : (opened.kind ?? 'all'));
   const [chosen, setChosen] = useState(null);
@@ -40,16 +41,23 @@ export default function Attention() {
 
   const renderAlert = (alert) => (
     <ListRow
-      icon={KINDS[alert.kind].icon}
       stripe={alert.clearedAt ? 'neutral' : KINDS[alert.kind].tone}
-      title={t(`board.kinds.${alert.kind}`)}
-      subtitle={`${summaryOf(alert)}\n${placeOf(alert, isChain)} ${formatDateTime(alert.at)}`}
+      title={placeOf(alert)}
+      subtitle={summaryOf(alert)}
+      badges={
+        <StatusBadge
+          tone={alert.clearedAt ? 'neutral' : KINDS[alert.kind].tone}
+          icon={KINDS[alert.kind].icon}
+          label={t(`board.kinds.${alert.kind}`)}
+        />
+      }
+      trailing={alert.kind !== 'negative' && <Text variant="caption">{formatAgo(alert.clearedAt ?? alert.at)}</Text>}
       onPress={() => setChosen(alert)}
     />
   );
   return (
     <Screen title={t('board.attention')} scroll={false} footer={canClearShown && <ClearShown alerts={alerts.items} />}>
-      <Pills filter label={t('board.kind')} options={options} value={filter} onChange={setFilter} />
+      <Pills filter={!isWide} hideLabel label={t('board.kind')} options={options} value={filter} onChange={setFilter} />
       <List
         query={alerts}
         keyOf={(alert) => `${alert.storeId} ${alert.id}`}
