@@ -1,19 +1,20 @@
-import { settlePrices } from '@pos/domain/schedules';
-import { isEqual, keyBy, sortBy } from 'es-toolkit';
+import { chainPriceOn, pendingChanges } from '@pos/domain/schedules';
+import { searchText } from '@pos/domain/searchText';
+import { sortBy } from 'es-toolkit';
 import { insertRows, upsertRows } from '../../database/bulk.js';
-import { writeAudit } from '../audit/trail.js';
-import { blankProduct, fromRow, todayFor, toRow } from '../products/rows.js';
-import { changeCatalogue, productAuditEntry, withFields } from '../products/write.js';
+import { changesBetween, writeAudit } from '../audit/trail.js';
+import { blankProduct, todayFor, toRow } from '../products/rows.js';
+import { changeCatalogue } from '../products/write.js';
 
 const NEEDED_FOR_NEW = ['name', 'price', 'department'];
 const REPLACED = ['name', 'search', 'price', 'priceChanges', 'deptId', 'cost', 'status', 'version', 'seq'];
 
-/** A map from each of the items' codes that is on file to its product's row, or to just those `columns`. */
+/** A map from each of the items' codes that is on file to those `columns` of its product. */
 export async function holdersOf(db, items, columns) {
   const codes = items.map((item) => item.code);
   const holders = db.selectFrom('productCodes').innerJoin('products', 'id', 'productId').where('code', 'in', codes);
-  const rows = await (columns ? holders.select(columns) : holders.selectAll('products')).select('code').execute();
-  return new Map(rows.map(({ code, ...row }) => [code, row]));
+  const rows = await holders.select(['code', ...columns]).execute();
+  return new Map(rows.map((row) => [row.code, row]));
 }
 
 async function judge({ db, directory }, items) {
@@ -32,39 +33,63 @@ async function judge({ db, directory }, items) {
 /** Ids that follow one another go on the same index pages. Random ones would rewrite a page for each product. */
 const idFor = (importId, { row }) => importId.slice(0, 12) + row.toString(36).padStart(5, '0');
 
-const fieldsOf = ({ row, code, department, ...fields }) => ({ ...fields, ...(department && { deptId: department }) });
+// Both kinds of row are copies of one blank row. Going through `fromRow` and `toRow` doubles an import's time.
+function newRow(blank, id, { code, name, price, department, cost = null }) {
+  return {
+    ...blank,
+    id,
+    codes: JSON.stringify([code]),
+    name,
+    search: searchText(name),
+    price,
+    deptId: department,
+    cost,
+  };
+}
 
-/** The product as the row leaves it, or null if that is how it already is. A provisional product is completed. */
-function edited(previous, item, today) {
-  const status = previous.status === 'provisional' ? 'active' : previous.status;
-  const next = withFields(previous, { ...fieldsOf(item), status }, today);
-  return isEqual(previous, next) ? null : { ...next, version: previous.version + 1 };
+/** `{row, entry}`, or null if the product is already as the file has it. Only the REPLACED columns of `row` count. */
+function editOf(blank, holder, item, today) {
+  const { id, name, deptId, cost, status, version } = holder;
+  const schedule = { price: holder.price, priceChanges: JSON.parse(holder.priceChanges) };
+  const before = { name, price: chainPriceOn(schedule, today), deptId, cost, status };
+  const after = {
+    name: item.name ?? name,
+    price: item.price ?? before.price,
+    deptId: item.department ?? deptId,
+    cost: item.cost ?? cost,
+    status: status === 'provisional' ? 'active' : status,
+  };
+  const changes = changesBetween(before, after);
+  if (Object.keys(changes).length === 0) return null;
+  const priceChanges = JSON.stringify(pendingChanges(schedule.priceChanges, today));
+  return {
+    row: { ...blank, ...after, id, search: searchText(after.name), priceChanges, version: version + 1 },
+    entry: { subject: 'products', subjectId: id, label: after.name, changes },
+  };
 }
 
 async function store(trx, seq, services, { importId, actor, items }) {
   const today = todayFor(services, actor);
-  const holders = await holdersOf(trx, items);
-  const created = [];
-  const edits = [];
+  const blank = toRow({ ...blankProduct('', actor, services.now()), name: '', price: 0, deptId: '' }, seq);
+  const holders = await holdersOf(trx, items, ['id', ...REPLACED]);
+  const [rows, codes, entries] = [new Map(), [], []];
   for (const item of items) {
-    const previous = holders.has(item.code) && settlePrices(fromRow(holders.get(item.code)), today);
-    const next = previous && edited(previous, item, today);
-    if (next) edits.push({ previous, next });
-    // A code that has left its product since the check has nothing to update, and too little to create from.
-    else if (!previous && NEEDED_FOR_NEW.every((field) => field in item))
-      created.push({
-        ...blankProduct(idFor(importId, item), actor, services.now()),
-        ...fieldsOf(item),
-        codes: [item.code],
-      });
+    const holder = holders.get(item.code);
+    const edit = holder && editOf(blank, holder, item, today);
+    if (edit) {
+      // Two codes may have been merged into one product since the check. The later row wins.
+      rows.set(holder.id, edit.row);
+      entries.push(edit.entry);
+    }
+    // A code that has left its product since the check may give too little to create another from.
+    if (holder || NEEDED_FOR_NEW.some((field) => !(field in item))) continue;
+    const productId = idFor(importId, item);
+    rows.set(productId, newRow(blank, productId, item));
+    codes.push({ code: item.code, productId });
   }
-  // Two codes may have been merged into one product since the check. The later row wins.
-  const lastEdits = Object.values(keyBy(edits, ({ next }) => next.id));
-  const rows = [...created, ...lastEdits.map(({ next }) => next)].map((product) => toRow(product, seq));
-  await upsertRows(trx, 'products', rows, ['id'], Object.fromEntries(REPLACED.map((column) => [column, 'replace'])));
-  const codes = created.map(({ id, codes: [code] }) => ({ code, productId: id }));
+  const merges = Object.fromEntries(REPLACED.map((column) => [column, 'replace']));
+  await upsertRows(trx, 'products', [...rows.values()], ['id'], merges);
   await insertRows(trx, 'productCodes', codes);
-  const entries = lastEdits.map(({ previous, next }) => productAuditEntry(previous, next));
   await writeAudit(trx, services, actor, entries);
 }
 

@@ -5,7 +5,7 @@ import { IMPORT_KINDS } from './kinds.js';
 import { noteProblem } from './problems.js';
 import { acceptImport } from './queue.js';
 
-async function judgeAgainstFile(services, actor, judge, { report, batches }) {
+async function judgeRows(services, actor, judge, { report, batches }) {
   const rowsByKey = new Map();
   const counts = { created: 0, updated: 0 };
   for (const batch of batches) {
@@ -38,7 +38,7 @@ export async function runImport({ services, parser, applier }, actor, kind, byte
   const { batches } = parsed;
   if ('cost' in parsed.report.mapping) actor.require('cost.view');
   if (parsed.report.rowCount > mostRows) throw overLimit(`${kind} an import`, mostRows);
-  const report = await judgeAgainstFile(services, actor, judge, parsed);
+  const report = await judgeRows(services, actor, judge, parsed);
   if (preview || report.errorCount > 0) return report;
 
   if (applyAll) {

@@ -19,7 +19,9 @@ async function judge({ db }, items) {
 /** The products whose level in one store is not yet the file's, each with the `delta` that makes it so. */
 async function differences(trx, storeId, items, holders) {
   const wanted = keyBy(
-    items.filter(({ code }) => holders.has(code)).map(({ code, qty }) => ({ ...holders.get(code), qty })),
+    items
+      .filter(({ code }) => holders.has(code))
+      .map(({ code, qty }) => ({ id: holders.get(code).id, name: holders.get(code).name, qty })),
     (product) => product.id,
   );
   if (Object.keys(wanted).length === 0) return [];
@@ -45,7 +47,7 @@ async function store(trx, services, { importId, actor, items, claim }) {
     changes.push(...(await differences(trx, storeId, own, holders)));
 
   const cause = { reason: 'adjust', refId: importId, at: services.now(), employeeId: actor.employeeId, note: NOTE };
-  const moves = changes.map(({ name, ...change }) => ({ ...change, ...cause }));
+  const moves = changes.map(({ storeId, productId, delta }) => ({ storeId, productId, delta, ...cause }));
   await applyMoves(trx, locks, moves, services.now());
   const entries = changes.map(({ storeId, productId, name, delta }) => ({
     subject: 'stock',
