@@ -87,7 +87,7 @@ export async function openReturns({ vault, journal, records, session, sync, sale
 
   async function refundCard({ id, total }) {
     if (!isOnline()) throw conflict('card_refund_offline', 'A card sale cannot be refunded offline.');
-    const request = { id, type: 'refund', amount: total, employeeId: session.require('register.return').id };
+    const request = { id, type: 'refund', amount: total, employeeId: session.require().id };
     return (await cards.ask(request, recordRefund)).outcome;
   }
 
@@ -101,6 +101,7 @@ export async function openReturns({ vault, journal, records, session, sync, sale
   });
 
   async function advance(id) {
+    session.require('register.return');
     const open = openOne(id);
     if (!open || open.stage === 'paying') return { isDue: false };
     if (open.stage === 'confirming') {

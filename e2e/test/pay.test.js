@@ -132,3 +132,19 @@ test('when the app dies before the terminal answers, a restart ends with one sal
   assert.deepEqual((await stored(1))[0].tenders, [{ type: 'card', amount: 220, changeGiven: 0, cardRef: '0042' }]);
   assert.deepEqual(await till.calls('charge'), []);
 });
+
+test('with a stand-alone terminal, a card sale completes only on its slip number', async (t) => {
+  const { till, stored } = await openCounter(t, { size: 'phone' });
+  await till.context.addInitScript(() => delete globalThis.posFakeDevices);
+  await till.page.reload();
+  await till.seesEmptyCart();
+  await till.scan(TEA.code);
+  await till.chargeCard();
+  await till.fill('devices.card.slipNo', '0107');
+  await till.tap('devices.card.charge.approved');
+  await till.nextSale();
+  assert.equal((await stored(1))[0].tenders[0].cardRef, '0107');
+
+  await till.scan(RICE.code);
+  await till.seesLine(RICE.name);
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { range } from 'es-toolkit';
 import { hardware } from '../screens/hardware.js';
 import { register, seesYen } from '../screens/register.js';
 import { openCounter, RICE, TEA } from '../support/counter.js';
@@ -71,6 +72,25 @@ test('goods are rung by typed code, name and department key, and the cart surviv
   await till.payCash();
   const [{ total, segment, guestCount, lines }] = await stored(1);
   assert.deepEqual([total, segment, guestCount, lines.at(-1).productId], [1770, '30〜40代', 3, null]);
+});
+
+test('a long cart scrolls down to its first line, and a scan returns to the newest', async (t) => {
+  const { shop, till } = await openCounter(t, { size: 'phone' });
+  const codes = range(40).map((index) => `ITEM-${index}`);
+  for (const code of codes) await shop.addProduct({ code, name: code });
+  await till.fill('common.codeOrName', codes.at(-1));
+  await till.group(codes.at(-1)).waitFor();
+  await till.scan(RICE.code, ...codes);
+  await till.seesTotal(1000 + 40 * 220);
+  await till.group(codes.at(-1)).hover();
+  await eventually(async () => {
+    await till.page.mouse.wheel(0, 2000);
+    assert.equal(await till.group(RICE.name).count(), 1);
+  });
+
+  await till.scan(TEA.code);
+  await till.seesLine(TEA.name);
+  await eventually(async () => assert.ok((await till.group(TEA.name).boundingBox()).y > 0));
 });
 
 test('a held sale waits through a reload and another sale, and a tap restores it', async (t) => {

@@ -40,7 +40,7 @@ export default function FindSale({ refunding, onFound }) {
         <Unfinished key={open.id} open={open} refunding={refunding} />
       ))}
       {sales.isLocal && <Banner tone="pending" icon="cloud-offline" message={t('returns.offlineNote')} />}
-      {!receiptNo && <Text color="caption">{t('returns.findPrompt')}</Text>}
+      {!receiptNo && !sales.isLocal && <Text color="caption">{t('returns.findPrompt')}</Text>}
     </>
   );
   const empty = receiptNo

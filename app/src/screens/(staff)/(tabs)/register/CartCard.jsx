@@ -2,6 +2,7 @@ import { EMPTY_CART, unitsIn } from '@pos/domain/cart';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, confirm, IconButton } from '../../../../components';
+import { useLayout } from '../../../../theme';
 import Breakdown from './Breakdown';
 import { changeCart, useCart } from './cart';
 import CartLines from './CartLines';
@@ -36,6 +37,8 @@ const ClearButton = memo(function ClearButton() {
 export default function CartCard() {
   const { t } = useTranslation();
   const cart = useCart();
+  const { isWide, isShort } = useLayout();
+  const isRoomy = isWide || !isShort;
   const hasLines = cart.lines.length > 0;
 
   const controls = (
@@ -52,8 +55,14 @@ export default function CartCard() {
       title={hasLines ? t('register.items', { count: unitsIn(cart) }) : t('register.cart')}
       trailing={controls}
     >
-      {hasLines ? <CartLines lines={cart.lines} ringCount={cart.nextKey} /> : <EmptyCart />}
-      {hasLines && <Breakdown />}
+      {hasLines ? (
+        <CartLines lines={cart.lines} ringCount={cart.nextKey}>
+          {!isRoomy && <Breakdown />}
+        </CartLines>
+      ) : (
+        <EmptyCart />
+      )}
+      {hasLines && isRoomy && <Breakdown />}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ const SCROLL_EVENT_MS = 50;
  * Newest first, so that the line just rung is always in the same place. Only the rows down to where the cashier has
  * scrolled are drawn. A recycling list would move and measure every visible row at each scan.
  */
-export default function CartLines({ lines, ringCount }) {
+export default function CartLines({ lines, ringCount, children }) {
   const list = useRef(null);
   const offset = useRef(0);
   const { isWide, height } = useLayout();
@@ -42,6 +42,7 @@ export default function CartLines({ lines, ringCount }) {
           <CartLine line={line} isWide={isWide} />
         </View>
       ))}
+      {children}
     </ScrollView>
   );
 }

@@ -19,7 +19,7 @@ export default function DepartmentKeys({ onEnter, onAdded }) {
   const [digits, setDigits] = useState('');
   const departments = masters.departments.filter(({ retired }) => !retired);
   const isCode = digits.length > LONGEST_PRICE;
-  const rateOf = (department) => departmentItem(department, 0, masters, client.records.today()).ratePct;
+  const rateOf = (department) => `${departmentItem(department, 0, masters, client.records.today()).ratePct}%`;
 
   async function sell(department) {
     if (!digits) return toast.info(t('register.priceFirst'));
@@ -55,7 +55,8 @@ export default function DepartmentKeys({ onEnter, onAdded }) {
           <ChoiceTile
             key={department.id}
             label={department.name}
-            caption={`${rateOf(department)}%`}
+            aria-label={`${department.name} ${rateOf(department)}`}
+            caption={rateOf(department)}
             style={styles.departmentKey}
             onPress={() => sell(department)}
           />

@@ -48,6 +48,7 @@ export default function PaySheet({ sale, onSold, onClose }) {
     <Sheet
       title={t(sale ? 'pay.complete' : 'pay.title')}
       icon={sale ? 'receipt' : 'wallet'}
+      tall={Boolean(sale)}
       width={isWide ? 'wide' : 'narrow'}
       onClose={isBusy && !sale ? undefined : close}
       footer={footer}

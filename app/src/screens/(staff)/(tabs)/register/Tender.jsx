@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ChoiceTile, Column, Grid, Keypad, KeyValue, Row } from '../../../../components';
+import { Banner, Button, ChoiceTile, Column, Grid, Keypad, KeyValue, Row, StatusBadge } from '../../../../components';
 import { AmountDisplay } from '../../../../features/sales';
 import { formatNumber, formatYen } from '../../../../locales';
 import { haptics } from '../../../../platform';
@@ -8,7 +8,7 @@ import { useMasters, useOnline } from '../../../../stores';
 import { useLayout } from '../../../../theme';
 import styles from './styles';
 
-const PHONE_DENOMINATIONS = 6;
+const KEYS_PER_ROW = 3;
 
 function Methods({ total, method, onMethod }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ function Methods({ total, method, onMethod }) {
         <ChoiceTile {...tile('cash', 'cash-outline')} />
         <ChoiceTile {...tile('card', 'card-outline')} disabled={!isOnline || total === 0} />
       </Grid>
-      {!isOnline && <Banner tone="pending" icon="cloud-offline" message={t('errors.card_offline')} />}
+      {!isOnline && <StatusBadge tone="pending" icon="cloud-offline" label={t('errors.card_offline')} />}
     </Column>
   );
 }
@@ -37,12 +37,14 @@ const tapping = (change, value) => () => {
   change(value);
 };
 
+/** A phone has room for only the largest. */
 function Denominations({ onAdd }) {
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
+  const most = isWide ? Infinity : KEYS_PER_ROW * (isShort ? 1 : 2);
   const largestFirst = [...useMasters((masters) => masters.settings.denominations)].sort((a, b) => b - a);
   return (
-    <Grid columns={3} gap="sm">
-      {largestFirst.slice(0, isWide ? undefined : PHONE_DENOMINATIONS).map((value) => (
+    <Grid columns={KEYS_PER_ROW} gap="sm">
+      {largestFirst.slice(0, most).map((value) => (
         <ChoiceTile
           key={value}
           label={`+${formatNumber(value)}`}
@@ -88,9 +90,10 @@ function CardPrompt({ onCard }) {
 /** The total, the way to pay, and for cash its amount and change. */
 export default function Tender({ total, method, tendered, onMethod, onCash, onCard }) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const Panes = isWide ? Row : Column;
   const figure = isWide ? 'display' : 'total';
+  const gap = isShort ? 'xs' : 'sm';
 
   /** With nothing entered, Enter fills in the exact amount, so that one stray press completes no sale. */
   function enter(digits) {
@@ -101,8 +104,8 @@ export default function Tender({ total, method, tendered, onMethod, onCash, onCa
   }
 
   return (
-    <Panes gap={isWide ? 'xl' : 'sm'} align="stretch">
-      <Column grow={isWide} gap={isWide ? 'xl' : 'sm'}>
+    <Panes gap={isWide ? 'xl' : gap} align="stretch">
+      <Column grow={isWide} gap={isWide ? 'xl' : gap}>
         <KeyValue variant={figure} label={t('common.total')} amount={total} />
         <Methods {...{ total, method, onMethod }} />
         {method === 'cash' ? (
@@ -112,7 +115,7 @@ export default function Tender({ total, method, tendered, onMethod, onCash, onCa
         )}
       </Column>
       {method === 'cash' && (
-        <Column grow={isWide} gap="sm">
+        <Column grow={isWide} gap={gap}>
           <Denominations onAdd={tendered.add} />
           <Keypad compact doubleZero value={tendered.digits} onChange={tendered.type} onSubmit={enter} />
         </Column>

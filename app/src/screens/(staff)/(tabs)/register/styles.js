@@ -12,8 +12,8 @@ export default StyleSheet.create({
   keysContent: { gap: space.sm, padding: space.md },
   departmentKey: { gap: 0, paddingVertical: space.xs },
 
-  headingEnd: { marginRight: -space.md, marginLeft: -space.xs },
-  pillTarget: { flexShrink: 1, justifyContent: 'center', maxWidth: '58%' },
+  headingEnd: { marginVertical: -2, marginRight: -space.md, marginLeft: -space.xs },
+  pillTarget: { marginVertical: -2, flexShrink: 1, justifyContent: 'center', maxWidth: '58%' },
   pill: {
     ...row,
     gap: 6,

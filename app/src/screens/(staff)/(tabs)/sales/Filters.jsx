@@ -1,7 +1,6 @@
 import { addDays } from '@pos/domain/days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { Button, DateField, Pill, Row, Sheet } from '../../../../components';
 import CustomerPicker from '../../../../features/customers/CustomerPicker';
 import StorePicker from '../../../../features/stores/StorePicker';
@@ -62,33 +61,31 @@ export default function Filters({ filter, onChange }) {
   }
 
   return (
-    <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row>
-          {chosen.map(([label, cleared]) => (
-            <Pill key={label} selected icon="close" label={label} onPress={() => onChange(cleared)} />
-          ))}
-          {days.map(([key, day]) => (
-            <Pill
-              key={key}
-              label={t(key)}
-              selected={isDay(day)}
-              onPress={() => onChange(isDay(day) ? { from: undefined, to: undefined } : { from: day, to: day })}
-            />
-          ))}
-          <Button variant="ghost" icon="options-outline" label={t('sales.filter')} onPress={() => setSheet('period')} />
-          {canSeeCustomers && (
-            <Button
-              variant="ghost"
-              icon="person-outline"
-              label={t('sales.customer')}
-              onPress={() => setSheet('customer')}
-            />
-          )}
-        </Row>
-      </ScrollView>
+    <>
+      <Row wrap>
+        {chosen.map(([label, cleared]) => (
+          <Pill key={label} selected icon="close" label={label} onPress={() => onChange(cleared)} />
+        ))}
+        {days.map(([key, day]) => (
+          <Pill
+            key={key}
+            label={t(key)}
+            selected={isDay(day)}
+            onPress={() => onChange(isDay(day) ? { from: undefined, to: undefined } : { from: day, to: day })}
+          />
+        ))}
+        <Button variant="ghost" icon="options-outline" label={t('sales.filter')} onPress={() => setSheet('period')} />
+        {canSeeCustomers && (
+          <Button
+            variant="ghost"
+            icon="person-outline"
+            label={t('sales.customer')}
+            onPress={() => setSheet('customer')}
+          />
+        )}
+      </Row>
       {sheet === 'period' && <PeriodSheet filter={filter} onChange={onChange} onClose={close} />}
       {sheet === 'customer' && <CustomerPicker onPick={pickCustomer} onClose={close} />}
-    </View>
+    </>
   );
 }
