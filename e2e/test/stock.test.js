@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addStock, linesOf } from '../../server/test/support/stock.js';
+import { hardware } from '../screens/hardware.js';
 import { stockroom } from '../screens/stock.js';
 import { eventually, openShop } from '../support/index.js';
 
@@ -13,7 +14,7 @@ async function openTwoStores(t) {
   await addStock(shop, shop.home, tea, 20);
   async function open(options) {
     const device = await shop.openDevice(options);
-    return Object.assign(device, stockroom(device));
+    return Object.assign(device, stockroom(device), hardware(device));
   }
   return { ...shop, a: shop.home, b, tea, open };
 }
@@ -66,6 +67,7 @@ test('head office issues 5, one store ships them, the other receives 4, and the 
   await sender.finish('ship', 5, 5);
 
   const [{ slipNo }] = await admin.list('/instructions');
+  await eventually(async () => assert.match((await sender.printed()).join(), new RegExp(`緑茶 5[^]*${slipNo}`)));
   await receiver.sees('instructions.due.receive');
   await receiver.scan(slipNo);
   await receiver.check('receive', ...times(4, tea.code));
