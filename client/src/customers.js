@@ -1,10 +1,12 @@
 import { customerKeys, customerPatterns, customerSchema, NO_DETAILS } from '@pos/domain/customers';
 import { parseOrRefuse } from '@pos/domain/refusal';
 import { searchText } from '@pos/domain/searchText';
+import { noop } from 'es-toolkit';
 import Fuse from 'fuse.js';
 
 const TABLES = { customers: '(id text primary key, sortKey text, search text, doc text)' };
-const INDEXES = ['customersInOrder on customers (sortKey, search) where search is not null'];
+const ADD_INDEX = 'create index if not exists customersInOrder on customers (sortKey, search) where search is not null';
+const DROP_INDEX = 'drop index if exists customersInOrder';
 
 const registrationKey = (id) => `customer/${id}`;
 const fromDoc = ({ doc }) => JSON.parse(doc);
@@ -49,7 +51,13 @@ export async function openCustomers(client) {
     if (erasedIds.length > 0) await forgetElsewhere(erasedIds);
   }
 
-  await copy.follow('customers', { tables: TABLES, indexes: INDEXES, apply: store });
+  // During the first download each page would rewrite most of the index, so it is built once, afterwards.
+  // Searching is right without it, so a failure here only waits for the next start.
+  copy.store.subscribe(({ customers }, before) => {
+    if (customers?.complete === before.customers?.complete) return;
+    copy.write(() => sql.exec(customers.complete ? ADD_INDEX : DROP_INDEX)).catch(noop);
+  });
+  await copy.follow('customers', { tables: TABLES, apply: store });
 
   async function remember(customer, onConflict) {
     await copy.write(() => store([customer], onConflict));

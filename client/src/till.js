@@ -34,8 +34,7 @@ export async function openTill(client) {
     return { businessDay, closingDay, lastSettledDate, isOverdue, canSettle, hasFloat, needsFloat, lastFloat };
   }
 
-  /** Everything since the last settlement, sent or not: its `summary`, the `expected` cash and the cash `events`. */
-  async function period() {
+  async function readPeriod() {
     const entries = [];
     await journal.scan({ fromSeq: journal.head.getState().settledThrough + 1 }, (batch) => {
       entries.push(...batch.filter((entry) => entry.path === '/sales' && entry.deviceId === deviceId()));
@@ -45,6 +44,18 @@ export async function openTill(client) {
       memory.getState().lastFloat,
     );
     return { summary, expected: expectedCash(summary), events: entries.filter((entry) => entry.kind in CASH_EVENTS) };
+  }
+
+  let lastRead = null;
+
+  /** Everything since the last settlement, sent or not: its `summary`, the `expected` cash and the cash `events`. */
+  async function period() {
+    // Only a new entry, or a voided one, changes it. Voiding always replaces the review list.
+    const version = [deviceId(), journal.head.getState().lastSeq, journal.review.getState()];
+    if (lastRead?.version.every((part, index) => part === version[index])) return lastRead.period;
+    const read = await readPeriod();
+    lastRead = { version, period: read };
+    return read;
   }
 
   async function recordEvent(kind, fields, options) {

@@ -116,3 +116,18 @@ test('an unknown card result holds up the settlement', async (t) => {
   await register.client.checkout.payCard();
   await assert.rejects(till().settle({}), { code: 'card_unresolved' });
 });
+
+test('a return that the server refuses stops counting against the drawer', async (t) => {
+  const { tea, register, till } = await openTill(t);
+  const { returns, sales } = register.client;
+  const sale = await sales.present(await register.sell(tea.code));
+  await register.sync();
+  register.network.interfere = async ({ path, data }) => {
+    if (path !== '/sales') return undefined;
+    assert.equal((await till().period()).expected, 0);
+    const [{ id }] = JSON.parse(data).records;
+    return { status: 200, data: { results: [{ id, status: 409, error: { code: 'over_return_limit' } }] } };
+  };
+  await assert.rejects(returns.take(sale, [{ lineIndex: 0, qty: 1 }]), { code: 'over_return_limit' });
+  assert.equal((await till().period()).expected, 440);
+});
