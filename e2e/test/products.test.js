@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { renderHtml } from '@pos/client/devices/render';
 import { normaliseCode } from '@pos/domain/codes';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { hardware, installFakeDevices } from '../screens/hardware.js';
 import { office } from '../screens/office.js';
 import { eventually, openShop } from '../support/index.js';
 
@@ -99,17 +98,15 @@ test('an issued barcode prints with the price including tax, and both kinds of l
   const shop = await openShop(t);
   await shop.admin.patch(`/masters/stores/${shop.home.id}`, { taxMode: 'exclusive' });
   const { id, name } = await shop.addProduct({ code: null, name: '<b>おにぎり</b>', price: 150 });
-  const desk = await shop.openDevice({ role: 'headOffice', language: 'ja' });
-  await desk.context.addInitScript(installFakeDevices);
-  await desk.page.goto(`/products/${id}`);
+  const desk = await openProducts(shop, { language: 'ja' });
+  await desk.openRow(name);
   await desk.tap('products.labels.issue');
   await desk.tap('products.labels.print');
   const { code } = await shop.admin.get(`/products/${id}`);
 
   await desk.tap('common.print');
-  const printer = hardware(desk);
-  await eventually(async () => assert.deepEqual(await printer.printed(), [`${name}\n税込 ¥162\n${code}`]));
-  const [{ input: strip }] = await printer.calls('printReceipt');
+  await eventually(async () => assert.deepEqual(await desk.printed(), [`${name}\n税込 ¥162\n${code}`]));
+  const [{ input: strip }] = await desk.calls('printReceipt');
   assert.deepEqual(await decode(desk, renderHtml(strip, 58), 'section'), [code]);
 
   await desk.tap('products.labels.print');
