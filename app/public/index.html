@@ -37,6 +37,10 @@
       [data-testid='sheet-area'] > div {
         overflow: clip !important;
       }
+      /* Without a layer of its own, Chromium paints a sheet's scrim twice behind a toast. */
+      [aria-modal] {
+        will-change: transform;
+      }
     </style>
   </head>
   <body>

@@ -67,7 +67,7 @@ export default {
   cameraClose: 'Close the camera',
   cameraAim: 'Hold the barcode inside the frame',
   cameraDenied: 'The camera is unavailable',
-  cameraDeniedHelp: 'Allow the camera in this device’s settings. A barcode reader and typed codes still work.',
+  cameraDeniedHelp: "Allow the camera in this device's settings. A barcode reader and typed codes still work.",
   openSettings: 'Open settings',
   scanNotHere: 'This screen does not take scans.',
   chooseProduct: 'Choose a product',

@@ -9,7 +9,7 @@ export default {
   locked: 'Too many attempts. Wait a moment and try again.',
   storage_failed: 'This device could not save, and nothing was changed. Check its free space and try again.',
   newer_storage: 'A newer version of the app saved this data. Update the app.',
-  admin_role_fixed: 'The administrator’s role keeps every permission.',
+  admin_role_fixed: "The administrator's role keeps every permission.",
   already_settled: 'This business day is already settled.',
   already_used: 'This is already in use. Enter another.',
   cart_busy: 'This sale is already being completed.',

@@ -40,7 +40,7 @@ export default {
   flagged_one: '{{count}} record needs review',
   flagged_other: '{{count}} records need review',
   review: 'Review',
-  clockSkew: 'This device’s clock is off by about {{minutes, number}} minutes',
+  clockSkew: "This device's clock is off by about {{minutes, number}} minutes",
   clockSkewHelp: 'Set its date and time, so that receipts show the right time.',
   catalogueIncomplete: 'Products are still loading',
   catalogueIncompleteHelp: 'While online, a product that has not arrived yet is looked up on the server.',

@@ -5,7 +5,7 @@ export default {
   lastSync: 'Last contact {{when}}',
   more: 'And {{number, number}} more',
   setAside: 'Take off the list',
-  setAsideHelp: 'It will not be sent again, and stays out of head office’s totals. The record itself is kept.',
+  setAsideHelp: "It will not be sent again, and stays out of head office's totals. The record itself is kept.",
   resend: 'Approve and resend',
   kinds: {
     sale: 'Sale',

@@ -10,7 +10,7 @@ export default {
   place: 'Change store or device',
   placeHelp: 'Now: {{store}} · {{device}}',
   placeConfirm:
-    'You will need the organisation account or an enrolment code. Unsent records are kept, and are sent as the old store’s.',
+    "You will need the organisation account or an enrolment code. Unsent records are kept, and are sent as the old store's.",
   placeAction: 'Change',
   organisation: 'Organisation',
   server: 'Server',

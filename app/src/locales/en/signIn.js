@@ -43,7 +43,7 @@ export default {
   pinTitle: 'Staff sign-in',
   pinPrompt: 'Enter your PIN',
   locked: 'Too many wrong PINs. Try again in {{seconds}} s.',
-  approvalTitle: 'Manager’s approval',
+  approvalTitle: "Manager's approval",
   approvalPrompt: 'A manager enters their PIN to approve',
   approve: 'Approve',
   cannotApprove: 'That employee cannot approve this.',
@@ -57,10 +57,10 @@ export default {
     'The register works in one tab at a time, so that no sale is recorded twice. Close the other tab to carry on here.',
   insecureTitle: 'This address cannot be used',
   insecure:
-    'Saving sales and using the camera need a secure connection. Open the address that starts with https://, or use localhost on the server’s own computer. Your administrator can set up HTTPS.',
+    "Saving sales and using the camera need a secure connection. Open the address that starts with https://, or use localhost on the server's own computer. Your administrator can set up HTTPS.",
   openFailedTitle: 'The register could not open',
   openFailed:
-    'This device’s storage cannot be read. Check its free space, leave any private window, and open the app again.',
+    "This device's storage cannot be read. Check its free space, leave any private window, and open the app again.",
   crashTitle: 'This screen could not be shown',
   crash: 'The sale in progress and any unsent records are safe on this device. Please try again.',
   errors: {

@@ -46,6 +46,7 @@ export default function SheetWindow({
     <>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           style={!tall && styles.fitted}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ const CONFIG = {
   message: ({ props, isVisible }) =>
     isVisible && (
       <View testID="toast" style={styles.toast}>
-        <Banner {...props} />
+        <Banner icon={props.tone === 'pending' ? 'warning' : undefined} {...props} />
       </View>
     ),
 };

@@ -28,7 +28,7 @@ export default function Checklist() {
           icon={icon}
           tone={isDone ? 'success' : 'info'}
           title={`${index + 1}. ${t(`home.checklist.${name}`)}`}
-          description={t(`home.checklist.${name}Help`)}
+          description={!isDone && t(`home.checklist.${name}Help`)}
           onPress={() => openDestination(route)}
         >
           {isDone && <StatusBadge tone="success" label={t('common.done')} />}
