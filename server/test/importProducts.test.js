@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import Encoding from 'encoding-japanese';
 import { range, sortBy } from 'es-toolkit';
 import { zipSync } from 'fflate';
+import { eventually, openRegister } from '../../client/test/support/register.js';
 import { acceptImport, createApplier } from '../src/features/importer/queue.js';
 import { startChain } from './support/chain.js';
 import { importFile, workbook } from './support/files.js';
@@ -100,6 +101,15 @@ test('an import completes a provisional product, and a changed price is audited'
   assert.match(JSON.stringify(await admin.list(`/audit?subjectId=${id}`)), /"price":\[200,220\]/);
 });
 
+test('a live register gets imported products without being asked to sync', async (t) => {
+  const chain = await open(t);
+  const { client } = await openRegister(t, chain, { live: true });
+  await new Promise((resolve) => client.live.watch(['chain'], resolve));
+  await client.sync.run();
+  await chain.send(LIST);
+  await eventually(async () => assert.equal((await client.catalogue.identify('0012345')).product?.price, 1280));
+});
+
 test('an export imports back unchanged, keeps zeros and formulas as text, and hides cost', async (t) => {
   const { send, admin, addProduct, addStaff } = await open(t);
   await addProduct({ code: '0012345', name: '=SUM(A1), "特価"', cost: 77 });
@@ -143,7 +153,9 @@ test('an accepted import survives a failure half-way, and one never accepted cha
     .values({ importId: 'cut', position: 0, at: 0, items: batch(9) })
     .execute();
   await acceptImport(services, actor, { kind: 'products', ticket: 'mine', rowCount: 3, batches: range(3).map(batch) });
-  const failing = { ...services, live: { publish: () => assert.fail('power cut') } };
+  let batchesBegun = 0;
+  const catchUp = () => assert.ok((batchesBegun += 1) === 1, 'power cut');
+  const failing = { ...services, directory: { ...services.directory, catchUp } };
   await assert.rejects(createApplier(failing).drain(), /power cut/);
   assert.deepEqual(await admin.get('/imports/mine'), { accepted: true, rowCount: 3, doneCount: 1 });
 

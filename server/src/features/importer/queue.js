@@ -53,13 +53,26 @@ export function createApplier(services) {
   let turn = Promise.resolve();
   let isClosed = false;
 
-  async function applyAccepted() {
+  async function applyBatches(live) {
     for (let batch; !isClosed && (batch = await nextBatch(db));) {
       const { id: importId, kind, employeeId, storeId, items } = batch;
       await directory.catchUp(db);
       const actor = { employeeId, storeId };
-      await IMPORT_KINDS[kind].apply(services, { importId, actor, items, claim: (trx) => claim(trx, batch) });
+      await IMPORT_KINDS[kind].apply(
+        { ...services, live },
+        { importId, actor, items, claim: (trx) => claim(trx, batch) },
+      );
       await setImmediate();
+    }
+  }
+
+  /** Hints wait for the end, or every register in the chain would sync after each batch. */
+  async function applyAccepted() {
+    const topics = new Set();
+    try {
+      await applyBatches({ publish: (more) => more.forEach((topic) => topics.add(topic)) });
+    } finally {
+      if (topics.size > 0) services.live.publish([...topics]);
     }
   }
 
