@@ -33,14 +33,17 @@ export const totalOf = (sums) => sums?.[MEASURES.indexOf('total')] ?? 0;
  * The named figures of some sums. `net` is without tax. The margin covers only lines that had a cost when they were
  * sold: `uncosted` is the net of the others, and the margin is null when there is nothing else.
  */
-export function figuresOf(sums, withCosts) {
+export function figuresOf(sums, withCosts, key) {
   const [, total, tax, qty, discount, cost, uncosted, transactions, guests, returns, refunded] = sums;
   const net = total - tax;
-  const figures = { total, tax, net, qty, discount };
-  if (transactions !== undefined) Object.assign(figures, { transactions, guests, returns, refunded });
-  if (!withCosts) return figures;
-  const hasNoCost = cost === 0 && uncosted === net && net !== 0;
-  return Object.assign(figures, { cost, margin: hasNoCost ? null : net - uncosted - cost, uncosted });
+  const figures = { key, total, tax, net, qty, discount, transactions, guests, returns, refunded };
+  if (withCosts) {
+    const hasNoCost = cost === 0 && uncosted === net && net !== 0;
+    figures.cost = cost;
+    figures.margin = hasNoCost ? null : net - uncosted - cost;
+    figures.uncosted = uncosted;
+  }
+  return figures;
 }
 
 /** A share such as 1.05, or null where there is nothing to compare with. */

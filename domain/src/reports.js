@@ -31,7 +31,7 @@ function dailyBudgets(budgets, dates) {
   return new Map(dates.map((date) => [date, shareOf(date)]));
 }
 
-function calendarComparisons(grouping, period, { lastYear, budgets }) {
+function calendarComparisons(grouping, period, { lastYear, budgets }, rowOf) {
   const keyOf = CALENDAR_KEYS[grouping];
   const dates = datesIn(period);
   const budgetOn = dailyBudgets(budgets, dates);
@@ -39,22 +39,22 @@ function calendarComparisons(grouping, period, { lastYear, budgets }) {
     if (grouping !== 'weekday') return datesIn(lastYearOf({ from: own[0], to: own.at(-1) }));
     return datesIn(lastYearOf(period)).filter((date) => keyOf(date) === keyOf(own[0]));
   };
-  return Object.values(groupBy(dates, keyOf)).map((own) => [
-    keyOf(own[0]),
-    {
-      lastYear: sumBy(earlierDates(own), (date) => totalOf(lastYear.get(date))),
-      budget: sumBy(own, (date) => budgetOn.get(date)) || null,
-    },
-  ]);
+  return Object.values(groupBy(dates, keyOf)).map((own) => ({
+    ...rowOf(keyOf(own[0])),
+    lastYear: sumBy(earlierDates(own), (date) => totalOf(lastYear.get(date))),
+    budget: sumBy(own, (date) => budgetOn.get(date)) || null,
+  }));
 }
 
-function otherComparisons(grouping, period, { current, lastYear, budgets }) {
+function otherComparisons(grouping, period, { current, lastYear, budgets }, rowOf) {
   const byStore = grouping === 'store' ? groupBy(budgets, (budget) => budget.storeId) : null;
   const keys = new Set([...current.keys(), ...lastYear.keys(), ...Object.keys(byStore ?? {})]);
-  return [...keys].map((key) => [
-    key,
-    { lastYear: totalOf(lastYear.get(key)), ...(byStore && { budget: budgetFor(byStore[key] ?? [], period) }) },
-  ]);
+  return [...keys].map((key) => {
+    const row = rowOf(key);
+    row.lastYear = totalOf(lastYear.get(key));
+    if (byStore) row.budget = budgetFor(byStore[key] ?? [], period);
+    return row;
+  });
 }
 
 /**
@@ -64,15 +64,10 @@ function otherComparisons(grouping, period, { current, lastYear, budgets }) {
 export function reportRows({ groupBy: grouping, from, to, withCosts }, found) {
   const keyOf = CALENDAR_KEYS[grouping];
   const sumsByKey = keyOf ? regroup(found.current, keyOf) : found.current;
-  const rowOf = (key, comparison) => ({
-    key: grouping === 'hour' ? Number(key) : key,
-    ...figuresOf(sumsByKey.get(key) ?? noSums(grouping), withCosts),
-    ...comparison,
-  });
+  const rowOf = (key) =>
+    figuresOf(sumsByKey.get(key) ?? noSums(grouping), withCosts, grouping === 'hour' ? Number(key) : key);
   const compare = keyOf ? calendarComparisons : otherComparisons;
-  const rows = found.lastYear
-    ? compare(grouping, { from, to }, found).map(([key, comparison]) => rowOf(key, comparison))
-    : [...sumsByKey.keys()].map((key) => rowOf(key));
+  const rows = found.lastYear ? compare(grouping, { from, to }, found, rowOf) : [...sumsByKey.keys()].map(rowOf);
   rows.sort(keyOf || grouping === 'hour' ? byKey : byTotal);
   if (grouping === 'product') abcClasses(rows.map((row) => row.total)).forEach((abc, rank) => (rows[rank].abc = abc));
   return rows;

@@ -7,7 +7,7 @@ import { foldTotals } from '../src/features/reports/fold.js';
 import { startChain } from './support/chain.js';
 import { madeAt } from './support/trading.js';
 
-const EVER = 'from=2020-01-01&to=2029-12-31';
+const EVER = 'from=2023-01-01&to=2032-12-31';
 const column = (rows, name) => rows.map((row) => row[name]);
 const parsed = (csv) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 
@@ -78,6 +78,16 @@ test('year on year compares whole Februaries, and a budget shared by day adds up
     );
   }
   assert.deepEqual(column((await compared('2024-02-28', '2024-03-01', 'day')).rows, 'lastYear'), [100, 100, 0]);
+});
+
+test('a renamed product has its new name in the next report', async (t) => {
+  const { admin, home, addProduct } = await startChain(t);
+  const tea = await addProduct({ name: '緑茶' });
+  await home.register.sell([tea]);
+  const names = async () => column((await admin.get(`/reports?${EVER}&groupBy=product`)).rows, 'name');
+  assert.deepEqual(await names(), ['緑茶']);
+  await admin.patch(`/products/${tea.id}`, { name: '煎茶' });
+  assert.deepEqual(await names(), ['煎茶']);
 });
 
 test('sums beyond 32 bits survive folding, in both signs', async (t) => {

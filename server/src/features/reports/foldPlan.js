@@ -43,8 +43,8 @@ function chunkOf(tally, fill) {
 }
 
 /** A map from each cell to its new chunks: one for each store and day in it. */
-function chunksByCell(facts, numbers, tally) {
-  const add = (key, sums) => tally.add(numbers.get(key), sums);
+function chunksByCell(facts, numberOf, tally) {
+  const add = (key, sums) => tally.add(numberOf(key), sums);
   const byCell = new Map();
   for (const own of Object.values(groupBy(facts, (fact) => fact.store + fact.day))) {
     const chunk = chunkOf(tally, (dimension) => own.forEach((fact) => spread(fact, dimension, add)));
@@ -86,9 +86,9 @@ export async function planFold(db) {
   const { deltas, isLast } = await oldestDeltas(db);
   if (deltas.length === 0) return null;
   const facts = deltas.flatMap(factsIn);
-  const { numbers, newKeys, highest } = await numberKeys(db, keysIn(facts));
+  const { numberOf, newKeys, highest } = await numberKeys(db, keysIn(facts));
   const tally = createTally(highest);
-  const byCell = chunksByCell(facts, numbers, tally);
+  const byCell = chunksByCell(facts, numberOf, tally);
   const places = await placeChunks(db, byCell);
 
   const chunks = [];

@@ -1,24 +1,25 @@
 // Packed sums name each product, department, store, date and hour by a small number, given when it is first folded.
-import { forKeys } from '../../database/bulk.js';
+// A number never changes, so each thread keeps those that it has read.
+const known = new WeakMap();
 
-export async function highestKeyNumber(db) {
-  const { highest } = await db.selectFrom('totalKeys').select(db.fn.max('number').as('highest')).executeTakeFirst();
-  return highest ?? 0;
+/** Every stored key, as `{keys, numbers}`: an array by number, and a map back. Number 0 is unused. */
+export async function readKeys(db) {
+  if (!known.has(db)) known.set(db, { keys: [null], numbers: new Map() });
+  const { keys, numbers } = known.get(db);
+  const unread = db.selectFrom('totalKeys').selectAll().where('number', '>=', keys.length).orderBy('number');
+  for (const { key, number } of await unread.execute()) {
+    keys[number] = key;
+    numbers.set(key, number);
+  }
+  return { keys, numbers };
 }
 
-/** Gives `{numbers, newKeys, highest}`: a map that covers every key, and the rows to store for the new ones. */
-export async function numberKeys(db, keys) {
-  const known = await forKeys(keys, (some) => db.selectFrom('totalKeys').selectAll().where('key', 'in', some));
-  const numbers = new Map(known.map(({ key, number }) => [key, number]));
-  const highestStored = await highestKeyNumber(db);
-  const newKeys = [...keys]
+/** Gives `{numberOf, newKeys, highest}`, where `newKeys` are the rows to store for keys that had no number. */
+export async function numberKeys(db, wanted) {
+  const { keys, numbers } = await readKeys(db);
+  const newKeys = [...wanted]
     .filter((key) => !numbers.has(key))
-    .map((key, index) => ({ key, number: highestStored + index + 1 }));
-  for (const { key, number } of newKeys) numbers.set(key, number);
-  return { numbers, newKeys, highest: highestStored + newKeys.length };
-}
-
-export async function keysNumbered(db, numbers) {
-  const rows = await forKeys(numbers, (some) => db.selectFrom('totalKeys').selectAll().where('number', 'in', some));
-  return new Map(rows.map(({ key, number }) => [number, key]));
+    .map((key, index) => ({ key, number: keys.length + index }));
+  const added = new Map(newKeys.map(({ key, number }) => [key, number]));
+  return { numberOf: (key) => numbers.get(key) ?? added.get(key), newKeys, highest: keys.length - 1 + newKeys.length };
 }

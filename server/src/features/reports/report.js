@@ -1,30 +1,39 @@
 // Runs through `services.read`. It returns text, which is cheap to pass from a worker and ready to send.
 import { toCsv } from '@pos/domain/csv';
-import { figuresOf, regroup } from '@pos/domain/reportFigures';
+import { addUnder, figuresOf } from '@pos/domain/reportFigures';
 import { lastYearOf } from '@pos/domain/reportPeriods';
 import { budgetFor, comparedPeriod, dimensionOf, grandSums, reportRows, totalWithin } from '@pos/domain/reports';
 import { reportSheet } from '@pos/domain/reportSheets';
-import { forKeys } from '../../database/bulk.js';
 import { readBudgets } from './budgets.js';
 import { DEPARTMENT_KEY } from './facts.js';
+import { productLabels } from './productLabels.js';
 import { readTotals } from './totals.js';
 
-async function survivingIds(db) {
-  const merged = db.selectFrom('products').select(['id', 'mergedInto']).where('mergedInto', 'is not', null);
-  return new Map((await merged.execute()).map(({ id, mergedInto }) => [id, mergedInto]));
+/** Moves each merged product's sums to its survivor, in place. */
+async function followMerges(db, maps) {
+  const merged = await db
+    .selectFrom('products')
+    .select(['id', 'mergedInto'])
+    .where('mergedInto', 'is not', null)
+    .execute();
+  for (const sumsByKey of maps) {
+    for (const { id, mergedInto } of merged) {
+      if (sumsByKey.has(id)) addUnder(sumsByKey, mergedInto, sumsByKey.get(id));
+      sumsByKey.delete(id);
+    }
+  }
 }
 
 async function nameProducts(db, rows, names) {
-  const products = await forKeys(
+  const labels = await productLabels(
+    db,
     rows.map((row) => row.key),
-    (ids) => db.selectFrom('products').select(['id', 'name', 'codes']).where('id', 'in', ids),
   );
-  const byId = new Map(products.map((product) => [product.id, product]));
   for (const row of rows) {
-    const product = byId.get(row.key);
-    row.name = product?.name ?? null;
-    row.code = product ? (JSON.parse(product.codes)[0] ?? null) : null;
-    if (!product && row.key.startsWith(DEPARTMENT_KEY)) {
+    const label = labels.get(row.key);
+    row.name = label?.name ?? null;
+    row.code = label?.code ?? null;
+    if (!label && row.key.startsWith(DEPARTMENT_KEY)) {
       Object.assign(row, names.get(row.key.slice(DEPARTMENT_KEY.length)), { isDepartmentKey: true });
     }
   }
@@ -42,10 +51,9 @@ async function readSums(db, { from, to, groupBy, compare, stores }) {
   const found = await readTotals(db, stores, [...thisYear, ...yearBefore]);
   const [days, current = days] = found.slice(0, thisYear.length);
   const [lastYearDays, lastYear = lastYearDays] = found.slice(thisYear.length);
-  const survivors = groupBy === 'product' ? await survivingIds(db) : new Map();
-  const merge = (sums) => (sums && survivors.size > 0 ? regroup(sums, (id) => survivors.get(id) ?? id) : sums);
+  if (groupBy === 'product') await followMerges(db, compare ? [current, lastYear] : [current]);
   const budgets = compare ? await readBudgets(db, stores.storeIds, period) : [];
-  return { days, lastYearDays, current: merge(current), lastYear: merge(lastYear), budgets };
+  return { days, lastYearDays, current, lastYear, budgets };
 }
 
 /** `names` maps the id of each store and department to its `{name, code?}`. */

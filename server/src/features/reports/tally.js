@@ -71,14 +71,14 @@ export function createTally(highestNumber) {
       return scratch.toString('base64', 0, at);
     },
 
-    /** A map from key number to sums, without the keys whose lines have all been subtracted again. */
-    take(dimension) {
+    /** A map from key to sums, without the keys whose lines have all been subtracted again. */
+    take(dimension, keys) {
       const width = widthOf(dimension);
       const taken = new Map();
       for (const number of seen) {
-        const sums = [];
-        for (let index = 0; index < width; index += 1) sums.push(values[number * STRIDE + index]);
-        if (sums[0] > 0) taken.set(number, sums);
+        const sums = new Array(width);
+        for (let index = 0; index < width; index += 1) sums[index] = values[number * STRIDE + index];
+        if (sums[0] > 0) taken.set(keys[number], sums);
       }
       empty();
       return taken;

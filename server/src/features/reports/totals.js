@@ -5,7 +5,7 @@ import { forKeys } from '../../database/bulk.js';
 import { cellsCovering, yearsWithSales } from './cells.js';
 import { factsIn, spread } from './facts.js';
 import { betweenFolds } from './foldLock.js';
-import { highestKeyNumber, keysNumbered } from './keys.js';
+import { readKeys } from './keys.js';
 import { createTally } from './tally.js';
 
 /** The stores that a reading covers, from the result of `actor.scope`. */
@@ -29,7 +29,7 @@ async function fetchStored(trx, stores, readings) {
     found.push(chunks.map(({ cell, packed }) => ({ packed, sign: signs.get(cell) })));
   }
   const deltas = await withinStores(trx.selectFrom('totalDeltas').selectAll(), stores.storeIds).execute();
-  return { found, deltas, highest: await highestKeyNumber(trx) };
+  return { found, deltas };
 }
 
 /**
@@ -37,20 +37,13 @@ async function fetchStored(trx, stores, readings) {
  * cells, so every acknowledged sale counts, and it writes nothing.
  */
 export async function readTotals(db, stores, readings) {
-  const { found, deltas, highest } = await betweenFolds(db, (trx) => fetchStored(trx, stores, readings));
-  const tally = createTally(highest);
-  const numbered = readings.map(({ dimension }, index) => {
-    for (const { packed, sign } of found[index]) tally.addPacked(dimension, packed, sign);
-    return tally.take(dimension);
-  });
-  const keys = await keysNumbered(
-    db,
-    numbered.flatMap((sumsByNumber) => [...sumsByNumber.keys()]),
-  );
+  const { found, deltas } = await betweenFolds(db, (trx) => fetchStored(trx, stores, readings));
+  const { keys } = await readKeys(db);
+  const tally = createTally(keys.length - 1);
   const facts = deltas.flatMap(factsIn);
   return readings.map(({ dimension, period }, index) => {
-    const sumsByKey = new Map();
-    for (const [number, sums] of numbered[index]) sumsByKey.set(keys.get(number), sums);
+    for (const { packed, sign } of found[index]) tally.addPacked(dimension, packed, sign);
+    const sumsByKey = tally.take(dimension, keys);
     const add = (key, sums) => addUnder(sumsByKey, key, sums);
     for (const fact of facts) if (includesDate(period, fact.day)) spread(fact, dimension, add);
     return sumsByKey;
