@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addStock, linesOf } from '../../server/test/support/stock.js';
-import { hardware } from '../screens/hardware.js';
+
+import { keyIn } from '../screens/register.js';
 import { stockroom } from '../screens/stock.js';
 import { eventually, openShop } from '../support/index.js';
 
@@ -14,7 +15,7 @@ async function openTwoStores(t) {
   await addStock(shop, shop.home, tea, 20);
   async function open(options) {
     const device = await shop.openDevice(options);
-    return Object.assign(device, stockroom(device), hardware(device));
+    return Object.assign(device, stockroom(device));
   }
   return { ...shop, a: shop.home, b, tea, open };
 }
@@ -130,4 +131,39 @@ test('a manager counts, confirms, adjusts, and follows the ledger back to the st
   await phone.sees('stock.balance', { units: 14 });
   await phone.group('stock.reasons.stocktake').click();
   await phone.sees('stocktake.statuses.confirmed');
+});
+
+test('one step distributes to every store, and an unknown code in the delivery is registered and logged', async (t) => {
+  const { a, b, tea, open, admin, addStore } = await openTwoStores(t);
+  await addStore('C');
+  const office = await open({ role: 'headOffice' });
+  await office.lookUp(tea);
+  await office.tap('stock.distribute');
+  await office.select('instructions.toMany').click();
+  await office.tap('common.selectAll');
+  await office.tap('common.done');
+  await office.tap('instructions.issue');
+  await office.sees(`${a.name} → ${b.name}`);
+  const [{ id, slipNo }] = await admin.list(`/instructions?storeId=${b.id}`);
+  assert.equal((await admin.list('/instructions')).length, 2);
+  await admin.post(`/instructions/${id}/ship`, { id: 'ship', lines: linesOf([tea, 1]) });
+
+  const phone = await open({ store: b, role: 'manager', size: 'phone', at: '/instructions' });
+  await phone.sees(slipNo);
+  await phone.goOffline();
+  await phone.scan(slipNo);
+  await phone.check('receive', tea.code, '4900000000016');
+  await phone.dialog('emergency.title').waitFor();
+  await keyIn(phone, 300);
+  await phone.tap('emergency.register');
+  await phone.sees('instructions.unlisted');
+  await phone.finish('receive', 2, 1);
+  await phone.goOnline();
+  await eventually(async () => {
+    const { lines } = await admin.get(`/instructions/${id}`);
+    assert.deepEqual(
+      lines.map((line) => line.difference),
+      [0, -1],
+    );
+  });
 });

@@ -137,3 +137,17 @@ test('a queued count that arrives after the confirmation is reported, and change
   const { lateCounts, counts } = await a.manager.get(`/stocktakes/${stocktake.id}`);
   assert.deepEqual([lateCounts, counts[tea.id], await level()], [2, 18, 18]);
 });
+
+test('a late sale that arrives while the confirmation is being prepared is deducted once', async (t) => {
+  const { tea, rice, services, at, open, confirm, sellLate, level } = await startCounting(t);
+  at(2);
+  const stocktake = await open({ [tea.id]: 18, [rice.id]: 4 });
+  const { read } = services;
+  t.mock.method(services, 'read', async (...request) => {
+    const result = await read(...request);
+    await sellLate(tea, 2, 1);
+    return result;
+  });
+  await confirm(stocktake);
+  assert.deepEqual([services.read.mock.callCount(), await level(tea), await level(rice)], [1, 18, 4]);
+});

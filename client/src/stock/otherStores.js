@@ -81,7 +81,12 @@ export function createOtherStores({ sql, copy, masters, session, sync, now }) {
 
     /** A failure only leaves the copy older, which its time shows. */
     refreshIfDue() {
-      const isPossible = sync.store.getState().online && session.can('stock.others') && masters.getState().stores;
+      // Without a token the request would be refused, and sign the employee out.
+      const isPossible =
+        sync.store.getState().online &&
+        session.credential.getState().token &&
+        session.can('stock.others') &&
+        masters.getState().stores;
       if (!isPossible || Math.abs(now() - refreshedMs) < REFRESH_MS) return;
       refreshedMs = now();
       refresh().catch(() => (refreshedMs -= REFRESH_MS - MINUTE_MS));

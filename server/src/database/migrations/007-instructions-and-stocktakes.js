@@ -67,14 +67,11 @@ export async function up(db) {
   });
 
   // The review as it stood when it was confirmed.
-  await createTable(db, 'stocktakeLines', ['storeId', 'stocktakeId', 'productId'], {
-    storeId: 'text',
-    stocktakeId: 'text',
-    productId: 'text',
-    counted: 'bigint',
-    countedAt: 'bigint',
-    book: 'bigint',
-    difference: 'bigint',
-    superseded: 'bigint',
-  });
+  await createTable(
+    db,
+    'stocktakeReviews',
+    ['storeId', 'stocktakeId'],
+    { storeId: 'text', stocktakeId: 'text', lines: 'text' },
+    { largeRows: true },
+  );
 }

@@ -1,10 +1,10 @@
 import { conflict } from '@pos/domain/refusal';
 import { maxBy, sumBy } from 'es-toolkit';
-import { insertRows, upsertRows } from '../../database/bulk.js';
+import { upsertRows } from '../../database/bulk.js';
 import { writeAudit } from '../audit/trail.js';
 import { applyMoves } from '../stock/moves.js';
-import { changeStocktake, requireOpen } from './count.js';
-import { compareWithBook } from './review.js';
+import { changeStocktake, requireOpen, requireStocktake } from './count.js';
+import { prepareReview } from './prepareReview.js';
 
 /** Tells `applyMoves` when each product was counted, so that it can offset the moves that arrive late. */
 async function markCounted(trx, locks, { storeId, id: stocktakeId }, lines, nowMs) {
@@ -13,6 +13,7 @@ async function markCounted(trx, locks, { storeId, id: stocktakeId }, lines, nowM
   const blank = { storeId, stocktakeId, qty: 0, updatedAt: nowMs, seq: lock.seq };
   const levels = lines.map(({ productId, countedAt }) => ({ ...blank, productId, countedAt }));
   await upsertRows(trx, 'stockLevels', levels, ['storeId', 'productId'], {
+    seq: 'replace',
     countedAt: 'replace',
     stocktakeId: 'replace',
   });
@@ -20,9 +21,9 @@ async function markCounted(trx, locks, { storeId, id: stocktakeId }, lines, nowM
   await trx.updateTable('storeCounters').set({ countedAt }).where('storeId', '=', storeId).execute();
 }
 
-async function correctStock(trx, services, actor, locks, stocktake) {
+async function correctStock(trx, services, actor, locks, stocktake, lines) {
   const { storeId, id, name } = stocktake;
-  const lines = await compareWithBook(trx, stocktake);
+
   const moves = lines
     .filter((line) => line.difference !== 0)
     .map(({ productId, difference, countedAt }) => ({
@@ -37,28 +38,27 @@ async function correctStock(trx, services, actor, locks, stocktake) {
   const current = lines.filter((line) => !line.superseded);
   await applyMoves(trx, locks, moves, services.now());
   await markCounted(trx, locks, stocktake, current, services.now());
-  await insertRows(
-    trx,
-    'stocktakeLines',
-    lines.map(({ name, code, ...line }) => ({
-      ...line,
-      storeId,
-      stocktakeId: id,
-      superseded: Number(line.superseded),
-    })),
-  );
+  await trx
+    .insertInto('stocktakeReviews')
+    .values({ storeId, stocktakeId: id, lines: JSON.stringify(lines) })
+    .execute();
   const changes = { counted: [null, lines.length], delta: [null, sumBy(moves, (move) => move.delta)] };
   await writeAudit(trx, services, actor, [{ subject: 'stocktake', subjectId: id, label: name, storeId, changes }]);
   return moves.map((move) => move.productId);
 }
 
 /** Ends a stocktake as `confirmed` or `cancelled`, once. With `version`, only if no count has come since that review. */
-export const closeStocktake = (services, actor, id, status, { version } = {}) =>
-  changeStocktake(services, actor, id, async (trx, locks, stocktake) => {
+export async function closeStocktake(services, actor, id, status, { version } = {}) {
+  const finishReview =
+    status === 'confirmed' && (await prepareReview(services, await requireStocktake(services.db, actor, id)));
+  return changeStocktake(services, actor, id, async (trx, locks, stocktake) => {
     if (stocktake.status === status) return null;
     requireOpen(stocktake);
     if ((version ?? stocktake.version) !== stocktake.version)
       throw conflict('counts_changed', 'More counts have arrived. Review them first.');
-    const productIds = status === 'confirmed' ? await correctStock(trx, services, actor, locks, stocktake) : [];
+    const productIds = finishReview
+      ? await correctStock(trx, services, actor, locks, stocktake, await finishReview(trx, stocktake))
+      : [];
     return { fields: { status, closedAt: services.now(), closedBy: actor.employeeId }, productIds };
   });
+}

@@ -6,15 +6,17 @@ import { aliasesOf, describeProducts } from '../stock/products.js';
 const rowsOf = (db, table, { storeId, id }) =>
   db.selectFrom(table).where('storeId', '=', storeId).where('stocktakeId', '=', id);
 
+export const REVIEW_MODULE = import.meta.url;
+
 const namedBy = (product) => ({ productId: product.id, name: product.name, code: product.code });
 
-/** Each counted product against the book. Products that have been merged are one product. */
-export async function compareWithBook(db, stocktake) {
-  const counts = await rowsOf(db, 'stocktakeCounts', stocktake)
+/** Each counted product, or those `among` some ids, against the book. Products that have been merged are one product. */
+export async function compareWithBook(db, stocktake, among) {
+  const allCounts = rowsOf(db, 'stocktakeCounts', stocktake)
     .select(['productId', 'qty', 'recount', 'at'])
     .where('position', '<=', stocktake.version)
-    .orderBy('position')
-    .execute();
+    .orderBy('position');
+  const counts = await (among ? allCounts.where('productId', 'in', among) : allCounts).execute();
   const products = await describeProducts(
     db,
     counts.map((count) => count.productId),
@@ -48,19 +50,8 @@ export async function compareWithBook(db, stocktake) {
 }
 
 async function confirmedLines(db, stocktake) {
-  const rows = await rowsOf(db, 'stocktakeLines', stocktake)
-    .select(['productId', 'counted', 'countedAt', 'book', 'difference', 'superseded'])
-    .execute();
-  const products = await describeProducts(
-    db,
-    rows.map((row) => row.productId),
-  );
-  return rows.map((row) => ({
-    ...row,
-    ...namedBy(products.get(row.productId)),
-    productId: row.productId,
-    superseded: row.superseded === 1,
-  }));
+  const { lines } = await rowsOf(db, 'stocktakeReviews', stocktake).select('lines').executeTakeFirstOrThrow();
+  return JSON.parse(lines);
 }
 
 /** Runs through `services.read`. The largest differences come first. */

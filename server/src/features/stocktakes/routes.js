@@ -7,8 +7,7 @@ import { staff, staffOrQueued } from '../../access/rules.js';
 import { readPage } from '../../database/paging.js';
 import { closeStocktake } from './close.js';
 import { addCounts, countsReceived, openStocktake, requireStocktake } from './count.js';
-
-const REVIEW = new URL('./review.js', import.meta.url).href;
+import { REVIEW_MODULE } from './review.js';
 
 const params = z.object({ id: field.id });
 const listQuery = field.page.extend({ storeId: field.id.optional() });
@@ -26,7 +25,7 @@ export default async function stocktakeRoutes(api, { services }) {
   });
 
   async function withReview(stocktake) {
-    const lines = await read(REVIEW, 'readReview', stocktake);
+    const lines = await read(REVIEW_MODULE, 'readReview', stocktake);
     return {
       ...present(stocktake),
       lateCounts: stocktake.status === 'open' ? 0 : (await countsReceived(db, stocktake)) - stocktake.version,
