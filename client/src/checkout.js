@@ -3,7 +3,7 @@ import { conflict } from '@pos/domain/refusal';
 
 /** Takes the money for the cart. Each way gives the sale's journal entry only once it is stored. */
 export async function openCheckout(client) {
-  const { cart, masters, records, session, sync, devices } = client;
+  const { cart, masters, records, session, sync } = client;
   const total = () => priceCart(cart.store.getState(), masters.getState().store.taxMode).total;
 
   // The attempt holds the sale as it was charged, so a restart, a new price or another cashier changes nothing.
@@ -20,7 +20,7 @@ export async function openCheckout(client) {
       cart.checkOut((sale) => {
         if (!sync.store.getState().online) throw conflict('card_offline', 'Card unavailable offline');
         const draft = { sale, context: { employeeName: session.require().name } };
-        return devices.cards.ask(
+        return client.devices.cards.ask(
           { type: 'charge', amount: sale.total, employeeId: sale.employeeId, draft },
           recordCharge,
         );

@@ -12,7 +12,8 @@ export const refundMethodOf = (sale) => (netTendered(sale, 'card') > 0 ? 'card' 
  * that the cashier has not yet seen through. A stage moves forward only, and is stored before its money moves:
  * `confirming` waits for the server, `refunding` for the card terminal, and `paying` for the cashier to finish.
  */
-export async function openReturns({ vault, journal, records, session, sync, sales, devices: { cards } = {} }) {
+export async function openReturns(client) {
+  const { vault, journal, records, session, sync, sales } = client;
   const store = await vault.cell('returns', { open: [] });
   const oneAtATime = new Mutex();
   const isOnline = () => sync.store.getState().online;
@@ -38,7 +39,7 @@ export async function openReturns({ vault, journal, records, session, sync, sale
 
   async function begin(found, lines) {
     session.require('register.return');
-    cards.assertResolved();
+    client.devices.cards.assertResolved();
     const blocked = await obstacle(found);
     if (blocked) throw blocked;
     const known = await vault.read(returnedKey(found.id));
@@ -88,7 +89,7 @@ export async function openReturns({ vault, journal, records, session, sync, sale
   async function refundCard({ id, total }) {
     if (!isOnline()) throw conflict('card_refund_offline', 'A card sale cannot be refunded offline.');
     const request = { id, type: 'refund', amount: total, employeeId: session.require().id };
-    return (await cards.ask(request, recordRefund)).outcome;
+    return (await client.devices.cards.ask(request, recordRefund)).outcome;
   }
 
   const recordOf = async ({ receiptNo }) => sales.present(await journal.findByReceiptNo(receiptNo));

@@ -1,4 +1,5 @@
 import { normaliseCode } from '@pos/domain/codes';
+import { LIMITS } from '@pos/domain/limits';
 import { priceSale } from '@pos/domain/pricing';
 import { formatReceiptNo } from '@pos/domain/receiptNumbers';
 import { saleStatus } from '@pos/domain/refunds';
@@ -102,10 +103,20 @@ export async function openSales({ vault, journal, enrolment, masters, session, s
     return isOwnTrade(found) ? fromEntry(found) : null;
   }
 
+  /** The register's masters name the other stores, and a receipt also needs their address and registration number. */
+  async function otherStore(storeId) {
+    const { store, stores } = masters.getState();
+    if (storeId === store.id) return undefined;
+    const q = stores.find(({ id }) => id === storeId)?.code;
+    const { items } = await session.api.get('/masters/stores', { q, limit: LIMITS.rowsPerPage });
+    return items.find(({ id }) => id === storeId);
+  }
+
   return {
     search,
     fromEntry,
 
+    /** A record from another store also has that store, as its `issuer`. */
     async byId(id) {
       const ask = () =>
         session.api
@@ -113,7 +124,7 @@ export async function openSales({ vault, journal, enrolment, masters, session, s
           .catch((error) => (error.status === 404 ? null : Promise.reject(error)));
       const record = (await ifOnline(ask)) ?? (await ownById(id));
       if (!record) throw notFound('sale');
-      return (await withLocalFacts([record]))[0];
+      return { ...(await withLocalFacts([record]))[0], issuer: await otherStore(record.storeId) };
     },
 
     present: async (entry) => (await withLocalFacts([fromEntry(entry)]))[0],

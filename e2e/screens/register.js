@@ -43,7 +43,7 @@ export function register(device) {
     async sellDepartment(name, price) {
       if (await device.button('register.departmentKey').isVisible()) await device.tap('register.departmentKey');
       await keyIn(device, price);
-      await device.tap(new RegExp(`^${name} [\\d.]+%$`));
+      await device.tap(name);
     },
 
     /** A discount is `{yen}` or `{percent}`. */

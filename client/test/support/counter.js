@@ -1,5 +1,6 @@
 import { startChain } from '../../../server/test/support/chain.js';
 import { createFakeGateway } from '../../src/devices/fakeGateway.js';
+import { openDevices } from '../../src/devices/openDevices.js';
 import { openRegister } from './register.js';
 
 /** A cashier's register with fake devices, and two products: tea at ¥220 and 8%, and soap at ¥500 and 10%. */
@@ -9,13 +10,14 @@ export async function openCounter(t) {
   const soap = await chain.addProduct({ name: '石けん', price: 500, deptId: chain.goods.id });
   const register = await openRegister(t, chain, { pin: (await chain.addStaff('cashier')).pin });
   const gateway = createFakeGateway();
-  register.client.devices.attach(gateway);
 
-  async function restart() {
-    await register.restart();
-    register.client.devices.attach(gateway);
-    return register.client;
+  async function plugIn(client) {
+    client.devices ??= await openDevices(client);
+    client.devices.attach(gateway);
+    return client;
   }
+  await plugIn(register.client);
+  const restart = () => register.restart().then(() => plugIn(register.client));
 
   async function setOffline(offline) {
     register.network.offline = offline;

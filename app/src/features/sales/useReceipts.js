@@ -4,11 +4,11 @@ import { client } from '../../stores';
 import { useDocuments } from '../documents';
 
 /** Who issued a sale or a return, as the overrides of a document's context. */
-export function issuerOf({ storeId, deviceId, deviceName, employeeName, issuer }) {
+export function issuerOf({ storeId, deviceId, employeeName, issuer }) {
   const { store, device } = client.masters.getState();
   return {
     store: storeId === store.id ? store : issuer,
-    device: deviceId === device.id ? device : { name: deviceName },
+    device: deviceId === device.id ? device : null,
     employeeName,
   };
 }

@@ -2,7 +2,7 @@ export default {
   cart: 'お買上',
   items_other: 'お買上 {{count, number}}点',
   readyTitle: '次のお客様をどうぞ',
-  readyMessage: 'バーコードを読み取ってください。\nコード・商品名・部門キーでも登録できます。',
+  readyMessage: 'バーコードを読み取ってください。\nコードや商品名でも探せます。',
   matches: '該当する商品',
   noMatchForCode: '該当する商品はまだありません。コードを最後まで入力して Enter を押してください。',
   useAsCode: 'このコードで登録',

@@ -55,7 +55,6 @@ export default function DepartmentKeys({ onEnter, onAdded }) {
           <ChoiceTile
             key={department.id}
             label={department.name}
-            aria-label={`${department.name} ${rateOf(department)}`}
             caption={rateOf(department)}
             style={styles.departmentKey}
             onPress={() => sell(department)}
