@@ -53,10 +53,9 @@ export default async function productRoutes(api, { services }) {
       schema: { summary: 'List products, or find one by any spelling of a code', querystring: listQuery },
     },
     async ({ actor, query }) => {
-      const { items, next } =
-        query.q || query.deptId
-          ? await services.read(import.meta.resolve('./list.js'), 'listProducts', query)
-          : await listProducts(services.db, query);
+      const { items, next } = query.q
+        ? await services.read(import.meta.resolve('./list.js'), 'listProducts', query)
+        : await listProducts(services.db, query);
       return { items: await showHere(actor, items), next };
     },
   );
