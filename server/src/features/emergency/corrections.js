@@ -16,6 +16,7 @@ function linesOfSettledProducts(db, { from, to, storeIds }) {
     )
     .selectAll('line')
     .select(['survivor.id as finalId', 'survivor.name as finalName'])
+    .where('survivor.status', '!=', 'provisional')
     .where('bizDate', '>=', from)
     .where('bizDate', '<=', to)
     .orderBy('line.at', 'desc')

@@ -63,7 +63,7 @@ export async function previewMerge({ db }, actor, id, intoId) {
     const [moved, before] = [from, into].map((product) => rows.find((row) => row.productId === product.id)?.qty ?? 0);
     return moved === 0 ? [] : { storeId, before, moved, after: before + moved };
   });
-  const trade = await tradeByStore(db, oneProduct(db, from.id), actor.storeIds('reports.all'));
+  const trade = await tradeByStore(db, oneProduct(db, from.id), actor.storeIds('reports.all')).execute();
   const [units, takings] = ['units', 'takings'].map((figure) => sumBy(trade, (row) => row[figure]));
   return { from, into, codes: [...into.codes, ...from.codes], stock, units, takings };
 }

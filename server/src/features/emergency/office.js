@@ -23,7 +23,7 @@ export async function listQueue(services, actor, query) {
 }
 
 export async function requireEntry(services, actor, id) {
-  const [entry] = await readEntries(services.db, { id, ...reachOf(services, actor) });
+  const [entry] = await readEntries(services.db, [id], reachOf(services, actor));
   if (!entry) throw notFound('provisional product');
   return presentEntry(services, entry);
 }

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { withinStores } from '../../access/actor.js';
 
 /**
- * `{productId, storeId, units, takings}` for the products that `chosen` selects by `id`, net of returns, with what was
- * sold under ids since merged into them. Cross joins fix SQLite's join order, which keeps it off the whole ledger.
+ * Selects `{productId, storeId, units, takings}` for the products that `chosen` selects by `id`, net of returns, with what
+ * was sold under ids since merged into them. Cross joins fix SQLite's join order, which keeps it off the whole ledger.
  */
 export function tradeByStore(db, chosen, storeIds) {
   const own = db.selectFrom(chosen.as('chosen')).select(['id as productId', 'id as soldAs']);
@@ -19,7 +19,7 @@ export function tradeByStore(db, chosen, storeIds) {
     .whereRef('stockMoves.productId', '=', 'stockLevels.productId')
     .where('amount', 'is not', null)
     .groupBy(['family.productId', 'stockLevels.storeId']);
-  return withinStores(query, storeIds, 'stockLevels.storeId').execute();
+  return withinStores(query, storeIds, 'stockLevels.storeId');
 }
 
 export const oneProduct = (db, id) => db.selectFrom('products').select('id').where('id', '=', id);

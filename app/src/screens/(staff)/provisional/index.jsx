@@ -10,6 +10,8 @@ import { LIVE, useExport } from './queries';
 import QueueRow from './QueueRow';
 import { openEntry } from './run';
 
+const ENTRIES_PER_PAGE = 30;
+
 /** One row of pills picks both the order and the filter. */
 const VIEWS = { takings: { sort: 'takings' }, age: { sort: 'age' }, disagreeing: { disagreeing: true } };
 
@@ -19,7 +21,7 @@ export default function ProvisionalQueue() {
   const [view, setView] = useState('takings');
   const [storeId, setStoreId] = useState(null);
   const filter = { ...VIEWS[view], storeId };
-  const queue = useApiList('/provisional', filter, LIVE);
+  const queue = useApiList('/provisional', { ...filter, limit: ENTRIES_PER_PAGE }, LIVE);
   const file = useExport('/provisional.csv', 'provisional');
   const totals = queue.firstPage?.totals;
   const views = Object.keys(VIEWS).map((value) => ({
