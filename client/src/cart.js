@@ -1,10 +1,12 @@
 import { addItem, assertWithinLimits, EMPTY_CART, needsApproval, saleFromCart } from '@pos/domain/cart';
 import { conflict, forbidden } from '@pos/domain/refusal';
 import { departmentItem, productItem } from '@pos/domain/sellingTerms';
+import { openDevices } from './devices/openDevices.js';
 
 /** The sale being rung up. Its `store` holds a cart from domain/cart.js, and it survives a crash. */
 export async function openCart(client) {
   const { vault, masters, session, records } = client;
+  const { cards } = (client.devices ??= await openDevices(client));
   const store = await vault.cell('cart', EMPTY_CART);
   const taxMode = () => masters.getState().store.taxMode;
   let isSaveWaiting = false;
@@ -13,8 +15,7 @@ export async function openCart(client) {
   function requireFree() {
     if (isLeaving) throw conflict('cart_busy', 'This sale is already being completed.');
     // The customer may have paid for exactly this cart.
-    const cards = client.devices?.cards;
-    if (cards?.store.getState().attempt?.type === 'charge') cards.assertResolved();
+    if (cards.store.getState().attempt?.type === 'charge') cards.assertResolved();
   }
 
   // The screen never waits for the disk. If this save fails the next change repeats it, and paying reports it.
@@ -62,7 +63,7 @@ export async function openCart(client) {
     handOver((cart, emptied) => {
       const employee = session.require('register.sell');
       if (lacksApproval()) throw forbidden('This discount needs a manager’s approval.');
-      client.devices?.cards.assertResolved();
+      cards.assertResolved();
       return take({ ...saleFromCart(cart, taxMode(), []), employeeId: employee.id }, emptied);
     });
 

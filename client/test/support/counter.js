@@ -1,6 +1,5 @@
 import { startChain } from '../../../server/test/support/chain.js';
 import { createFakeGateway } from '../../src/devices/fakeGateway.js';
-import { openDevices } from '../../src/devices/openDevices.js';
 import { openRegister } from './register.js';
 
 /** A cashier's register with fake devices, and two products: tea at ¥220 and 8%, and soap at ¥500 and 10%. */
@@ -11,12 +10,11 @@ export async function openCounter(t) {
   const register = await openRegister(t, chain, { pin: (await chain.addStaff('cashier')).pin });
   const gateway = createFakeGateway();
 
-  async function plugIn(client) {
-    client.devices ??= await openDevices(client);
+  function plugIn(client) {
     client.devices.attach(gateway);
     return client;
   }
-  await plugIn(register.client);
+  plugIn(register.client);
   const restart = () => register.restart().then(() => plugIn(register.client));
 
   async function setOffline(offline) {
