@@ -26,8 +26,8 @@ export default {
   },
   steps: {
     issue: 'Issued',
-    ship: 'Shipment',
-    receive: 'Receipt',
+    ship: 'Goods out',
+    receive: 'Goods in',
     cancel: 'Cancelled',
   },
   columns: {
@@ -41,7 +41,7 @@ export default {
   },
   confirm: {
     ship: 'Confirm shipment',
-    receive: 'Confirm receipt',
+    receive: 'Confirm delivery',
   },
   done: {
     ship: 'The goods are shipped',

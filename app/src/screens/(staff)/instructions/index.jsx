@@ -3,8 +3,8 @@ import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, List, Pills, Screen, Text } from '../../../components';
-import { openSlip } from '../../../features/stock';
+import { List, Pills, Screen } from '../../../components';
+import { openSlip, StartButton } from '../../../features/stock';
 import StorePicker from '../../../features/stores/StorePicker';
 import { ScanBar, useScans } from '../../../scanning';
 import { client, useApiList, useCan, useLocalQuery, useOnline, useSession } from '../../../stores';
@@ -51,20 +51,11 @@ export default function Instructions() {
   useScans((spelt) => openSlip(slipNoFrom(spelt)));
 
   const footer = can('instructions.issue') && (
-    <>
-      {!isOnline && (
-        <Text variant="caption" align="center">
-          {t('common.needsConnection')}
-        </Text>
-      )}
-      <Button
-        size="large"
-        icon="add"
-        label={t('instructions.new')}
-        disabled={!isOnline}
-        onPress={() => router.push('/instructions/new')}
-      />
-    </>
+    <StartButton
+      label={t('instructions.new')}
+      offlineReason={t('common.needsConnection')}
+      onPress={() => router.push('/instructions/new')}
+    />
   );
   return (
     <Screen title={t('home.to.instructions')} scroll={false} footer={footer}>

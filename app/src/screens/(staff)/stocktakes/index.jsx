@@ -2,7 +2,8 @@ import { stocktakeSchema } from '@pos/domain/stockSchemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormField, FormSheet, List, Screen, Text, useForm } from '../../../components';
+import { FormField, FormSheet, List, Screen, Text, useForm } from '../../../components';
+import { StartButton } from '../../../features/stock';
 import { uuid } from '../../../platform';
 import { client, useApiList, useApiMutation, useLocalQuery, useOnline, useSession } from '../../../stores';
 import Summary from './Summary';
@@ -42,20 +43,11 @@ export default function Stocktakes() {
   const own = useLocalQuery(['stocktakes'], client.stocktakes.all, { feeds: ['stocktakes'], enabled: !isOnline });
 
   const footer = (
-    <>
-      {!isOnline && (
-        <Text variant="caption" align="center">
-          {t('stocktake.startOffline')}
-        </Text>
-      )}
-      <Button
-        size="large"
-        icon="add"
-        label={t('stocktake.start')}
-        disabled={!isOnline}
-        onPress={() => setStarting(true)}
-      />
-    </>
+    <StartButton
+      label={t('stocktake.start')}
+      offlineReason={t('stocktake.startOffline')}
+      onPress={() => setStarting(true)}
+    />
   );
   return (
     <Screen title={t('stocktake.title')} scroll={false} footer={footer}>

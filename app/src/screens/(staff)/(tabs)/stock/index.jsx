@@ -30,7 +30,7 @@ export default function Stock() {
   const { store, employee } = useSession();
   const seesOthers = useCan('stock.others');
   const storeId = (seesOthers && params.storeId) || store.id;
-  const filter = FILTERS.find((name) => params[name] === '1') ?? 'all';
+  const filter = FILTERS.find((name) => Number(params[name]) === 1) ?? 'all';
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
   const stock = useStoreStock(storeId, { q, only: filter === 'all' ? undefined : filter });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  Column,
   EmptyState,
   List,
   ProgressBar,
@@ -69,7 +70,7 @@ function Checking({ instruction, action }) {
     </>
   );
   return (
-    <Screen title={`${t(`instructions.steps.${action}`)} ${slipNo}`} scroll={false} footer={footer}>
+    <Screen title={t(`instructions.steps.${action}`)} scroll={false} footer={footer}>
       <GoodsScanBar
         paused={submit.isPending}
         onProduct={(product) => client.instructions.tallies.addOne(id, product.id)}
@@ -77,7 +78,12 @@ function Checking({ instruction, action }) {
       <List
         items={rows}
         keyOf={(row) => row.productId}
-        header={!isInTurn(instruction, action) && <Banner tone="pending" message={t('instructions.notShippedYet')} />}
+        header={
+          <Column>
+            <Text variant="caption">{slipNo}</Text>
+            {!isInTurn(instruction, action) && <Banner tone="pending" message={t('instructions.notShippedYet')} />}
+          </Column>
+        }
         renderItem={(row) => (
           <GoodsLine
             name={row.name}
