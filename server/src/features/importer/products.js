@@ -33,7 +33,7 @@ async function judge({ db, directory }, items) {
 /** Ids that follow one another go on the same index pages. Random ones would rewrite a page for each product. */
 const idFor = (importId, { row }) => importId.slice(0, 12) + row.toString(36).padStart(5, '0');
 
-// Both kinds of row are copies of one blank row. Going through `fromRow` and `toRow` doubles an import's time.
+// Both kinds of row are copies of one blank row. Going through `fromRow` and `toRow` for each is far slower.
 function newRow(blank, id, { code, name, price, department, cost = null }) {
   return {
     ...blank,
