@@ -70,7 +70,7 @@ export async function boardJson(db, reach) {
   const attention = await attentionByStore(db, reach, registers);
   const isOneStore = reach.stores.length === 1;
   const stores = reach.stores
-    .map((store) => ({ ...store, ...salesOf(store), attention: attention.get(store.id) }))
+    .map((store) => Object.assign(salesOf(store), store, { attention: attention.get(store.id) }))
     .filter((store) => isOneStore || store.open || store.total !== 0 || attentionCount(store) > 0);
   return JSON.stringify({
     at: toInstant(reach.nowMs),

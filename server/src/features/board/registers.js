@@ -39,20 +39,19 @@ export async function readRegisters(db, { scope, registers }) {
   const short = states.filter((state) => shortfall(state) > 0).map((state) => state.storeId);
   const refused = await refusedNumbers(db, short);
   const refusedByPrefix = new Map(Object.entries(groupBy(refused, ({ prefix }) => `${prefix}-`)));
-  return registers.map(({ enrolledAt, ...register }) => {
-    const ofDevice = byDevice[register.deviceId] ?? [];
-    const state = ofDevice.find(({ prefix }) => prefix === register.prefix) ?? {};
+  return registers.map(({ prefix, deviceId, storeId, name, enrolledAt }) => {
+    const ofDevice = byDevice[deviceId] ?? [];
+    const state = ofDevice.find((one) => one.prefix === prefix) ?? {};
     // A day's sales and its settlement can fall on either side of a reinstall.
-    const latest = (column) =>
-      ofDevice
-        .flatMap((one) => one[column] ?? [])
-        .sort()
-        .at(-1) ?? null;
-    const explained = (refusedByPrefix.get(`${register.prefix}-`) ?? []).filter(
+    const latest = (column) => ofDevice.reduce((date, one) => (one[column] > (date ?? '') ? one[column] : date), null);
+    const explained = (refusedByPrefix.get(`${prefix}-`) ?? []).filter(
       ({ number }) => number > 0 && number < state.lastNumber,
     );
     return {
-      ...register,
+      prefix,
+      deviceId,
+      storeId,
+      name,
       lastSeenAt: state.lastSeenAt ?? enrolledAt,
       unsent: state.unsent ?? 0,
       flagged: state.flagged ?? 0,

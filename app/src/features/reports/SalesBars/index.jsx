@@ -10,6 +10,9 @@ import styles, { chartTheme } from './styles';
 const HEIGHT = 240;
 const RANKED_BAR_HEIGHT = 36;
 
+// The chart measures a label by its length, so each full-width letter gains a character of no width.
+const sizedByLength = (text) => text.replace(/[^ -~]/gu, '$&\u200B');
+
 /** `bars` are `{label, total}` with the `against` figure. A `ranked` chart lies on its side, to leave room for names. */
 export default function SalesBars({ label, bars, against = 'lastYear', ranked }) {
   const { t } = useTranslation();
@@ -51,7 +54,7 @@ export default function SalesBars({ label, bars, against = 'lastYear', ranked })
           legend={false}
           barRadius={3}
           yTickCount={4}
-          formatXLabel={(index) => bars[index].label}
+          formatXLabel={(index) => sizedByLength(bars[index].label)}
           formatYLabel={shortYen}
         />
       )}

@@ -1,8 +1,7 @@
 import { addDays } from '@pos/domain/days';
 import { formatDate, formatDay, formatMonth, t } from '../../../locales';
 
-// In half-width letters. The chart clips a longer label at its start.
-const BAR_LABEL_WIDTH = 12;
+const BAR_LABEL_HALF_WIDTHS = 16;
 
 const monthAndDay = (date) => `${Number(date.slice(5, 7))}/${Number(date.slice(8))}`;
 const weekday = ({ key }) => t('reports.weekdays', { returnObjects: true })[key - 1];
@@ -31,7 +30,7 @@ const BAR_LABELS = {
 function shortName(row) {
   const letters = [...named(row)];
   let width = 0;
-  const end = letters.findIndex((letter) => (width += letter > '~' ? 2 : 1) > BAR_LABEL_WIDTH);
+  const end = letters.findIndex((letter) => (width += letter > '~' ? 2 : 1) > BAR_LABEL_HALF_WIDTHS);
   return end === -1 ? letters.join('') : `${letters.slice(0, end - 1).join('')}…`;
 }
 
