@@ -1,12 +1,11 @@
 import { addItem, assertWithinLimits, EMPTY_CART, needsApproval, saleFromCart } from '@pos/domain/cart';
 import { conflict, forbidden } from '@pos/domain/refusal';
 import { departmentItem, productItem } from '@pos/domain/sellingTerms';
-import { openDevices } from './devices/openDevices.js';
 
 /** The sale being rung up. Its `store` holds a cart from domain/cart.js, and it survives a crash. */
 export async function openCart(client) {
   const { vault, masters, session, records } = client;
-  const { cards } = (client.devices ??= await openDevices(client));
+  const { cards } = client.devices;
   const store = await vault.cell('cart', EMPTY_CART);
   const taxMode = () => masters.getState().store.taxMode;
   let isSaveWaiting = false;

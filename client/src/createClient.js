@@ -4,6 +4,7 @@ import { openCatalogue } from './catalogue.js';
 import { openCheckout } from './checkout.js';
 import { openCopy } from './copy.js';
 import { openCustomers } from './customers.js';
+import { openDevices } from './devices/openDevices.js';
 import { openEmergency } from './emergency.js';
 import { openEnrolment } from './enrolment.js';
 import { openHolds } from './holds.js';
@@ -28,6 +29,7 @@ const STAGES = [
     journal: openJournal,
     enrolment: openEnrolment,
     copy: openCopy,
+    devices: openDevices,
   },
   { session: openSession, sync: openSync, catalogue: openCatalogue },
   { records: createRecords },
@@ -61,6 +63,7 @@ export async function createClient({ storage, secrets, sql, serverUrl, uuid, Web
   }
   const { session, enrolment, sync } = client;
   const live = createLive(client, { serverUrl, WebSocket });
+  sync.store.subscribe(client.stock.others.refreshIfDue);
   enrolment.store.subscribe(({ revoked }) => revoked && Promise.allSettled([session.signOut()]));
 
   return Object.assign(client, {

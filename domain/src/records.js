@@ -42,6 +42,7 @@ const saleLine = z.object({
   ratePct: field.ratePct,
   rounding: field.rounding,
   reduced: z.boolean().optional(),
+  provisional: z.boolean().optional(),
 });
 
 const saleSchema = z.object({

@@ -1,5 +1,4 @@
 import { createClient } from '@pos/client/createClient';
-import { openDevices } from '@pos/client/devices/openDevices';
 import { once } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -35,7 +34,6 @@ async function openClient() {
     client,
     await createClient({ storage: store, secrets: secureStore, sql, serverUrl: serverAddress, uuid, WebSocket }),
   );
-  client.devices ??= await openDevices(client);
   follow(client.masters, (masters) => masters.store?.timeZone, setDisplayTimeZone);
   keepQueriesCurrent(client);
 }

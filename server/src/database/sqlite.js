@@ -34,6 +34,8 @@ export function openSqlite(file, { readonly = false } = {}) {
   if (!readonly) connection.pragma('journal_mode = WAL');
   // NORMAL, the usual choice with WAL, loses acknowledged sales in a power cut.
   connection.pragma('synchronous = FULL');
+  // One batch of sales passes the default of 1,000 pages, and would be written twice at every commit.
+  connection.pragma('wal_autocheckpoint = 16000');
   connection.pragma('cache_size = -65536');
   return new Kysely({ dialect: new Dialect({ database: withStatementCache(connection) }) });
 }

@@ -7,7 +7,7 @@ export default {
   subject: 'What changed',
   titled: '{{subject}}: {{label}}',
   onlyThis: 'Its whole history',
-  onlyEmployee: 'This employee’s changes',
+  onlyEmployee: "This employee's changes",
   starting: '{{what}} from {{date}}',
   changed: 'Changed',
   unnamed: '(name unavailable)',

@@ -42,10 +42,10 @@ export default {
   corrected: 'Provisional product corrected',
   settledMeanwhile: 'Head office had already settled this product, so its details are used',
   notProduct: {
-    receipt: 'That is a receipt’s barcode. Scan it in Returns or Sales.',
-    slip: 'That is a stock slip’s barcode. Scan it in Instructions.',
-    url: 'That is a web address. Scan the product’s barcode.',
-    bookPrice: 'That is a book’s price line. Scan the upper barcode, which starts with 978.',
+    receipt: "That is a receipt's barcode. Scan it in Returns or Sales.",
+    slip: "That is a stock slip's barcode. Scan it in Instructions.",
+    url: "That is a web address. Scan the product's barcode.",
+    bookPrice: "That is a book's price line. Scan the upper barcode, which starts with 978.",
     invalid: 'That cannot be a product code. A code has at most {{limit}} characters.',
   },
 };

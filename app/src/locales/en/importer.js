@@ -8,7 +8,7 @@ export default {
     products:
       'Columns: code, name, price, department and, if you like, cost. A code already on file is updated, and a provisional product is completed.',
     stores: 'Columns: code and name, with area, address and more if you like. A code already on file is updated.',
-    stock: 'Columns: store, code and quantity. Each product’s stock becomes the quantity in the file.',
+    stock: "Columns: store, code and quantity. Each product's stock becomes the quantity in the file.",
   },
   formats: 'CSV or Excel (xlsx), up to 50 MB. You will see a preview before anything is stored.',
   exportHelp: {

@@ -24,7 +24,7 @@ export default {
     code: 'Store code',
     area: 'Area',
     knownAreas: 'Existing areas',
-    registerName: 'First register’s name',
+    registerName: "First register's name",
     firstRegister: 'Register 1',
     receipt: 'On receipts',
     day: 'Business day',
@@ -148,7 +148,7 @@ export default {
     year: '{{year}}',
     previousYear: 'Previous year',
     nextYear: 'Next year',
-    total: 'Year’s total',
+    total: "Year's total",
     help: 'Sales with tax. Leave a month empty for no budget.',
   },
   settings: {
@@ -164,7 +164,7 @@ export default {
     layouts: 'Barcodes that carry a price',
     addLayout: 'Add a layout',
     layoutsHint:
-      'For in-store labels, such as a scale’s. Give the number of digits for the item and the price, and register the item part as the product’s code.',
+      "For in-store labels, such as a scale's. Give the number of digits for the item and the price, and register the item part as the product's code.",
     prefix: 'Prefix',
     itemDigits: 'Item',
     priceDigits: 'Price',

@@ -1,7 +1,7 @@
 export default {
   findPrompt:
-    'Scan the receipt or type its number. It can be from any store. Or choose one of this store’s latest sales.',
-  offlineNote: 'Offline, only this register’s cash sales can be returned.',
+    "Scan the receipt or type its number. It can be from any store. Or choose one of this store's latest sales.",
+  offlineNote: "Offline, only this register's cash sales can be returned.",
   notFound: 'No sale has the number {{receiptNo}}. Check it against the receipt.',
   showRecent: 'Show the latest sales',
   otherReceipt: 'Another receipt',

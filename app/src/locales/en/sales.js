@@ -4,7 +4,7 @@ export default {
   filter: 'Filter',
   period: '{{from}} – {{to}}',
   customer: 'Customer',
-  localOnly: 'Offline, this list has only this register’s sales.',
+  localOnly: "Offline, this list has only this register's sales.",
   empty: 'There are no sales yet. Each one appears here as it is completed.',
   noMatch: 'No sale matches. Check the number or the dates.',
   showAll: 'Show all sales',

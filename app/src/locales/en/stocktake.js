@@ -22,7 +22,7 @@ export default {
   counted: 'Counted',
   superseded: 'A later count stands',
   recount: 'Recount',
-  recountHelp: 'Enter all that the store has now. It replaces every device’s count.',
+  recountHelp: "Enter all that the store has now. It replaces every device's count.",
   reviewOffline: 'You can count offline. Reviewing and confirming need a connection.',
   waitingHere: 'This device has counts that are not sent. Open Count and send them.',
   confirm: 'Confirm stocktake',

@@ -3,6 +3,7 @@ import { insertRows } from '../../database/bulk.js';
 import { groupCommit } from '../../database/groupCommit.js';
 import { isPostgres } from '../../database/open.js';
 import { clearAlert, raiseAlerts } from '../alerts/raise.js';
+import { noteProvisionalSales } from '../emergency/provisionalSales.js';
 import { storeTopics } from '../live/topics.js';
 import { appendTotals } from '../reports/append.js';
 import { applyMoves } from '../stock/moves.js';
@@ -52,6 +53,7 @@ async function storeArrivals(trx, { directory, now }, arrivals) {
 
   await insertRows(trx, 'records', accepted.map(recordRow));
   await applyMoves(trx, ledger.locks, moves, nowMs);
+  await noteProvisionalSales(trx, trades, ledger.products);
   await appendTotals(
     trx,
     ledger.locks,
