@@ -41,14 +41,12 @@ function alertsOf(before, after, products, nowMs) {
     alert('difference', action, {
       short: sumBy(lines, ({ expected, actual }) => Math.max(expected - actual, 0)),
       over: sumBy(lines, ({ expected, actual }) => Math.max(actual - expected, 0)),
-      lines: lines
-        .slice(0, MOST_LINES_IN_AN_ALERT)
-        .map(({ productId, expected, actual }) => ({
-          productId,
-          name: products.get(productId).name,
-          expected,
-          actual,
-        })),
+      lines: lines.slice(0, MOST_LINES_IN_AN_ALERT).map(({ productId, expected, actual }) => ({
+        productId,
+        name: products.get(productId).name,
+        expected,
+        actual,
+      })),
     }),
   );
   return [...differences, ...(step.outOfTurn ? [alert('out_of_turn', step.action, { stage: before.stage })] : [])];

@@ -2,7 +2,6 @@ import { keyBy, sortBy } from 'es-toolkit';
 import { forKeys, insertRows, upsertRows } from '../../database/bulk.js';
 import { aliasesOf } from './products.js';
 
-const BLANK_MOVE = { employeeId: null, note: null, unitPrice: null, rateBp: null, amount: null };
 const SEEN_BY_A_COUNT = new Set(['sale', 'return', 'in', 'out']);
 
 export const levelKey = ({ storeId, productId }) => `${storeId} ${productId}`;
@@ -43,13 +42,15 @@ async function offsetsForCounts(trx, locks, moves) {
 export async function applyMoves(trx, locks, moves, nowMs) {
   const levels = new Map();
   const rows = [...moves, ...(await offsetsForCounts(trx, locks, moves))].map((move) => {
-    const { storeId, productId, delta } = move;
+    const { storeId, productId, delta, reason, refId, at } = move;
+    const { employeeId = null, note = null, unitPrice = null, rateBp = null, amount = null } = move;
     const lock = locks.get(storeId);
     const key = levelKey(move);
     if (!levels.has(key)) levels.set(key, { storeId, productId, qty: 0, updatedAt: nowMs, seq: lock.seq });
     levels.get(key).qty += delta;
     lock.movesMade = (lock.movesMade ?? 0) + 1;
-    return { ...BLANK_MOVE, ...move, seq: lock.seq, position: lock.movesMade };
+    const { seq, movesMade: position } = lock;
+    return { storeId, productId, seq, position, delta, reason, refId, at, employeeId, note, unitPrice, rateBp, amount };
   });
   await insertRows(trx, 'stockMoves', rows);
   await upsertRows(trx, 'stockLevels', [...levels.values()], ['storeId', 'productId'], {

@@ -8,12 +8,10 @@ import { client, useApiMutation, useSession } from '../../../stores';
 const EDITED = { printerAddr: true, paperWidthMm: true, drawerViaPrinter: true, cardTerminalId: true };
 const PAPER_WIDTHS = [58, 80].map((value) => ({ value, label: `${value} mm` }));
 
-const schema = deviceSchema
-  .pick(EDITED)
-  .refine(({ printerAddr }) => !printerAddr || parsePrinterAddress(printerAddr), {
-    path: ['printerAddr'],
-    error: 'printerAddr',
-  });
+const schema = deviceSchema.pick(EDITED).refine(({ printerAddr }) => !printerAddr || parsePrinterAddress(printerAddr), {
+  path: ['printerAddr'],
+  error: 'printerAddr',
+});
 
 export default function DeviceFormSheet({ onClose }) {
   const { t } = useTranslation();
